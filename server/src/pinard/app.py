@@ -1,0 +1,58 @@
+"""The FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.responses import RedirectResponse
+
+from pinard.clock import Clock
+from pinard.database import create_request_engine
+from pinard.dependencies import Resources
+from pinard.error_handlers import register_error_handlers
+from pinard.errors import ErrorResponse
+from pinard.mail import Mailer
+from pinard.routers import ROUTERS
+from pinard.settings import Settings
+
+MAX_BODY_BYTES = 2 * 1024 * 1024
+
+
+@asynccontextmanager
+async def dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.resources.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes without their resources, which is enough for the OpenAPI document."""
+    app = FastAPI(
+        title="Pinard",
+        version=version("pinard"),
+        openapi_url=None,
+        max_body_size=MAX_BODY_BYTES,
+        lifespan=dispose_engine_on_shutdown,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
+    app = create_api()
+    engine = create_request_engine(settings.database_url)
+    app.state.resources = Resources(settings, engine, mailer, clock)
+    app.add_middleware(GZipMiddleware, compresslevel=3)
+    if settings.web_directory:
+        app.frontend("/app", directory=settings.web_directory, fallback="index.html")
+
+        @app.get("/", include_in_schema=False)
+        async def redirect_to_web_app() -> RedirectResponse:
+            return RedirectResponse("/app/")
+
+    return app

@@ -1,0 +1,104 @@
+"""The `pinard` command."""
+
+import argparse
+import json
+import sys
+
+import uvicorn
+from fastapi import FastAPI
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from pinard.app import create_api, create_app
+from pinard.clock import get_system_time
+from pinard.departments.service import DepartmentCreate, create_department
+from pinard.errors import ApiError
+from pinard.mail import SmtpMailer
+from pinard.migrations.runner import is_schema_current, migrate_database
+from pinard.settings import DatabaseSettings, Settings
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, SmtpMailer(settings), get_system_time)
+
+
+def run_migrate(_: argparse.Namespace) -> None:
+    migrate_database(DatabaseSettings().database_url)
+    print("The database schema is current.")
+
+
+def require_current_schema(database_url: str) -> None:
+    if not is_schema_current(database_url):
+        sys.exit("pinard: the schema at DATABASE_URL is not current; run `pinard migrate`")
+
+
+def run_create_department(arguments: argparse.Namespace) -> None:
+    database_url = DatabaseSettings().database_url
+    department = DepartmentCreate.model_validate(arguments, from_attributes=True)
+    require_current_schema(database_url)
+    create_department(database_url, department, get_system_time())
+    print(f"Created {department.name}. Its head signs in as {department.head_email}.")
+
+
+def run_serve(arguments: argparse.Namespace) -> None:
+    require_current_schema(Settings().database_url)
+    uvicorn.run(
+        "pinard.cli:create_production_app",
+        factory=True,
+        host=arguments.host,
+        port=arguments.port,
+        workers=arguments.workers,
+    )
+
+
+def run_openapi(_: argparse.Namespace) -> None:
+    print(json.dumps(create_api().openapi(), indent=2, ensure_ascii=False))
+
+
+def build_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="pinard")
+    commands = parser.add_subparsers(required=True, metavar="command")
+
+    migrate = commands.add_parser("migrate", help="create the roles and upgrade the schema")
+    migrate.set_defaults(run=run_migrate)
+
+    department = commands.add_parser("create-department", help="create a department and its head")
+    department.add_argument("--name", required=True)
+    department.add_argument("--timezone", required=True, help="IANA name, such as Europe/Istanbul")
+    department.add_argument("--language", required=True, choices=["en", "tr"])
+    department.add_argument("--head-email", required=True)
+    department.add_argument("--head-name", required=True)
+    department.set_defaults(run=run_create_department)
+
+    serve = commands.add_parser("serve", help="run the production server")
+    serve.add_argument("--host", default="127.0.0.1")
+    serve.add_argument("--port", type=int, default=8000)
+    serve.add_argument("--workers", type=int, default=1)
+    serve.set_defaults(run=run_serve)
+
+    openapi = commands.add_parser("openapi", help="print the OpenAPI document")
+    openapi.set_defaults(run=run_openapi)
+    return parser
+
+
+def describe_validation_error(error: ValidationError) -> str:
+    """Name each invalid value as the operator typed it: `TOKEN_SECRET` or `--head-email`."""
+    lines = []
+    for entry in error.errors():
+        name = str(entry["loc"][0])
+        label = name.upper() if name in Settings.model_fields else f"--{name.replace('_', '-')}"
+        lines.append(f"pinard: {label}: {entry['msg']}")
+    return "\n".join(lines)
+
+
+def main() -> None:
+    arguments = build_parser().parse_args()
+    try:
+        arguments.run(arguments)
+    except ValidationError as error:
+        sys.exit(describe_validation_error(error))
+    except OperationalError as error:
+        sys.exit(f"pinard: cannot use the database at DATABASE_URL: {error.orig}")
+    except ApiError as error:
+        sys.exit(f"pinard: {error.message}")

@@ -1,0 +1,84 @@
+-- The one definition of what counts toward a goal.
+
+CREATE FUNCTION match_goal_ids(matched_template_id uuid, answers jsonb) RETURNS uuid[]
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN ARRAY(
+        SELECT DISTINCT goal_id FROM goal_rules
+        WHERE template_id = matched_template_id AND answers @> conditions
+        ORDER BY goal_id
+    );
+END
+$$;
+
+-- `submissions.goal_ids` stores the match, so that counting reads no answers. The two triggers
+-- lock the template, shared and exclusive, so that an upload cannot miss a concurrent rule change.
+CREATE FUNCTION set_submission_goal_ids() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    PERFORM pg_advisory_xact_lock_shared(hashtextextended(NEW.template_id::text, 0));
+    NEW.goal_ids := match_goal_ids(NEW.template_id, NEW."values");
+    RETURN NEW;
+END
+$$;
+
+CREATE TRIGGER set_submission_goal_ids BEFORE INSERT OR UPDATE OF "values" ON submissions
+FOR EACH ROW EXECUTE FUNCTION set_submission_goal_ids();
+
+CREATE FUNCTION rematch_template_submissions() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    changed_template_id uuid := coalesce(NEW.template_id, OLD.template_id);
+BEGIN
+    PERFORM lock_key(changed_template_id::text);
+    UPDATE submissions SET goal_ids = match_goal_ids(template_id, "values")
+    WHERE template_id = changed_template_id AND goal_ids <> match_goal_ids(template_id, "values");
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER rematch_template_submissions AFTER INSERT OR DELETE ON goal_rules
+FOR EACH ROW EXECUTE FUNCTION rematch_template_submissions();
+
+-- Submissions per enrollment and set of matched goals. Every total is a sum over this view.
+CREATE VIEW submission_counts WITH (security_invoker) AS
+SELECT department_id, student_id, enrollment_id, goal_ids,
+    count(*) FILTER (WHERE status = 'approved') AS approved_count,
+    count(*) FILTER (WHERE status = 'pending') AS pending_count,
+    count(*) FILTER (WHERE status = 'rejected') AS rejected_count
+FROM submissions
+GROUP BY department_id, student_id, enrollment_id, goal_ids;
+
+CREATE VIEW goal_progress WITH (security_invoker) AS
+SELECT p.id, e.internship_id, p.requirement_id, e.id AS enrollment_id, e.student_id, p.title,
+    p.sort_index, p.target_count, p.approved_count, p.pending_count,
+    least(100, 100 * p.approved_count / p.target_count) AS progress_percent,
+    p.approved_count >= p.target_count AS is_met,
+    e.status = 'active' AND get_today() BETWEEN i.start_date + 7 AND i.end_date
+        AND p.approved_count + p.pending_count < 0.75 * p.target_count
+            * (get_today() - i.start_date) / (i.end_date - i.start_date + 1)
+        AS is_behind_schedule,
+    CASE WHEN e.status = 'active' AND get_today() <= i.end_date THEN ceil(
+        greatest(0, p.target_count - p.approved_count - p.pending_count)
+        / greatest(1, (i.end_date - greatest(get_today(), i.start_date) + 1) / 7.0)
+    )::integer END AS weekly_pace
+FROM enrollments AS e
+JOIN internships AS i ON i.id = e.internship_id,
+LATERAL (
+    SELECT g.id, g.requirement_id, g.title, g.sort_index, g.target_count,
+        coalesce(c.approved_count, 0) AS approved_count,
+        coalesce(c.pending_count, 0) AS pending_count
+    FROM goals AS g
+    LEFT JOIN (
+        SELECT goal_id, sum(approved_count)::integer AS approved_count,
+            sum(pending_count)::integer AS pending_count
+        FROM submission_counts, unnest(goal_ids) AS goal_id
+        WHERE enrollment_id = e.id
+        GROUP BY goal_id
+    ) AS c ON c.goal_id = g.id
+    WHERE g.internship_id = e.internship_id AND g.active
+    -- Keeps the subquery whole, so that each enrollment is counted once and not once per goal.
+    OFFSET 0
+) AS p;
+
+GRANT SELECT ON submission_counts, goal_progress TO pinard_student, pinard_consultant, pinard_head;

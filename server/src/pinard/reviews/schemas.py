@@ -1,0 +1,25 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from pinard.schemas import MAX_BATCH_SIZE, Reason, RequestModel, Revision
+
+
+class ReviewRequest(RequestModel):
+    decision: Literal["approve", "reject"]
+    revision: Revision
+    reason: Reason | None = None
+
+
+class ReviewTarget(RequestModel):
+    id: UUID
+    revision: Revision
+
+
+class ReviewBatchRequest(RequestModel):
+    items: Annotated[list[ReviewTarget], Field(max_length=MAX_BATCH_SIZE)]
+
+
+class RevertRequest(RequestModel):
+    reason: Reason

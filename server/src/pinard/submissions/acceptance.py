@@ -1,0 +1,85 @@
+"""Decides whether an upload that is not a replay may be stored."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import select
+
+from pinard.database import Transaction
+from pinard.enrollments.models import Enrollment
+from pinard.errors import ForbiddenError, InvalidInputError
+from pinard.internships.models import Internship
+from pinard.submissions.schemas import SubmissionUpload
+from pinard.templates.fields import FieldDefinition
+from pinard.templates.models import Template, TemplateVersion
+from pinard.templates.values import find_value_errors
+
+
+@dataclass(frozen=True)
+class UploadTarget:
+    """A template version, as one enrollment of the student may use it."""
+
+    enrollment_status: str
+    start_date: date
+    end_date: date
+    late_upload_until: date
+    fields: list[FieldDefinition]
+
+
+TargetKey = tuple[UUID, UUID, int]
+TARGET_ADAPTER = TypeAdapter(UploadTarget)
+
+
+def get_target_key(upload: Any) -> TargetKey:
+    return upload.enrollment_id, upload.template_id, upload.template_version
+
+
+def load_targets(
+    transaction: Transaction, uploads: Sequence[SubmissionUpload]
+) -> dict[TargetKey, UploadTarget]:
+    rows = transaction.session.execute(
+        select(
+            Enrollment.id.label("enrollment_id"),
+            Enrollment.status.label("enrollment_status"),
+            Internship.start_date,
+            Internship.end_date,
+            Internship.late_upload_until,
+            TemplateVersion.template_id,
+            TemplateVersion.version.label("template_version"),
+            TemplateVersion.fields,
+        )
+        .join(Internship, Internship.id == Enrollment.internship_id)
+        .join(Template, Template.internship_id == Internship.id)
+        .join(TemplateVersion, TemplateVersion.template_id == Template.id)
+        .where(
+            Enrollment.student_id == transaction.user.id,
+            Template.id.in_({upload.template_id for upload in uploads}),
+        )
+    )
+    return {get_target_key(row): TARGET_ADAPTER.validate_python(row._asdict()) for row in rows}
+
+
+def require_open_enrollment(target: UploadTarget, today: date) -> None:
+    if target.enrollment_status == "withdrawn":
+        raise ForbiddenError("the enrollment has status=withdrawn", "enrollment_withdrawn")
+    if today > target.late_upload_until:
+        raise ForbiddenError(
+            f"today={today} is after late_upload_until={target.late_upload_until}",
+            "upload_period_ended",
+        )
+
+
+def validate_started_on(target: UploadTarget, started_on: date, today: date) -> None:
+    if not target.start_date <= started_on <= min(target.end_date, today):
+        raise InvalidInputError({"started_on": "out_of_range"}, "started_on_out_of_range")
+
+
+def validate_answers(
+    target: UploadTarget, answers: dict[str, Any], today: date, redacted_keys: Collection[str]
+) -> None:
+    if errors := find_value_errors(target.fields, answers, today, redacted_keys):
+        raise InvalidInputError(errors, "invalid_values")

@@ -1,0 +1,77 @@
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Text, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pinard.models import Base, DepartmentRow, build_department_reference, build_enum_check
+
+
+class Submission(DepartmentRow):
+    """The newest revision of a form."""
+
+    __tablename__ = "submissions"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["enrollment_id", "student_id", "department_id"],
+            ["enrollments.id", "enrollments.student_id", "enrollments.department_id"],
+        ),
+        ForeignKeyConstraint(
+            ["template_id", "template_version"],
+            ["template_versions.template_id", "template_versions.version"],
+        ),
+        build_department_reference("reviewer_id", "users"),
+        build_enum_check("status", "pending", "approved", "rejected"),
+        Index(None, "department_id", "submitted_at", "id"),
+        Index(None, "student_id", "submitted_at", "id"),
+        Index(None, "template_id"),
+        Index(
+            "ix_submissions_pending",
+            "department_id",
+            "submitted_at",
+            "id",
+            postgresql_where=text("status = 'pending'"),
+        ),
+        # Covers counting, including the columns that the row policies read.
+        Index(
+            None,
+            "enrollment_id",
+            "submitted_at",
+            postgresql_include=["department_id", "student_id", "status", "goal_ids"],
+        ),
+    )
+
+    enrollment_id: Mapped[UUID]
+    student_id: Mapped[UUID]
+    template_id: Mapped[UUID]
+    template_version: Mapped[int]
+    revision: Mapped[int]
+    status: Mapped[str] = mapped_column(server_default="pending")
+    values: Mapped[dict[str, Any]]
+    # Keys whose answers a head has removed. No later revision can store them again.
+    redacted_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    # The goals that `values` matches, maintained by the triggers of `counting.sql`.
+    goal_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    started_on: Mapped[date]
+    is_late: Mapped[bool]
+    submitted_at: Mapped[datetime]
+    reviewer_id: Mapped[UUID | None]
+    review_comment: Mapped[str | None]
+    reviewed_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime]
+
+
+class SubmissionRevision(Base):
+    """A revision that a resubmission has superseded. A trigger writes these rows."""
+
+    __tablename__ = "submission_revisions"
+
+    submission_id: Mapped[UUID] = mapped_column(ForeignKey("submissions.id"), primary_key=True)
+    revision: Mapped[int] = mapped_column(primary_key=True)
+    department_id: Mapped[UUID]
+    enrollment_id: Mapped[UUID]
+    student_id: Mapped[UUID] = mapped_column(index=True)
+    values: Mapped[dict[str, Any]]
+    submitted_at: Mapped[datetime]

@@ -1,0 +1,117 @@
+"""Reads submissions."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import Select, and_, select, text
+
+from pinard.database import Transaction
+from pinard.errors import ForbiddenError
+from pinard.goals.schemas import GoalQuery
+from pinard.goals.service import list_goal_progress
+from pinard.internships.models import Internship
+from pinard.pagination import fetch_page
+from pinard.schemas import Page
+from pinard.submissions.models import Submission, SubmissionRevision
+from pinard.submissions.schemas import (
+    SubmissionBase,
+    SubmissionDetail,
+    SubmissionQuery,
+    SubmissionResponse,
+    SubmissionSummary,
+)
+from pinard.templates.models import Template, TemplateVersion
+from pinard.users.models import User
+
+SUBMISSION_LIST_ADAPTER = TypeAdapter(list[SubmissionResponse])
+AGGREGATE_SUBMISSIONS = (
+    "SELECT coalesce(json_agg(s ORDER BY submitted_at, id), '[]')::text "
+    "FROM submissions_with_history AS s"
+)
+SELECT_ALL = text(AGGREGATE_SUBMISSIONS)
+SELECT_BY_IDS = text(f"{AGGREGATE_SUBMISSIONS} WHERE id = ANY(CAST(:ids AS uuid[]))")
+
+SELECT_SUMMARIES: Select[*tuple[object, ...]] = (
+    select(
+        *(Submission.__table__.c[name] for name in SubmissionBase.model_fields),
+        TemplateVersion.title,
+        Template.icon,
+        User.full_name.label("student_name"),
+    )
+    .select_from(Submission)
+    .join(
+        TemplateVersion,
+        and_(
+            TemplateVersion.template_id == Submission.template_id,
+            TemplateVersion.version == Submission.template_version,
+        ),
+    )
+    .join(Template, Template.id == Submission.template_id)
+    .join(User, User.id == Submission.student_id)
+)
+
+
+def load_visible_submissions(transaction: Transaction) -> list[SubmissionResponse]:
+    return SUBMISSION_LIST_ADAPTER.validate_json(transaction.session.scalar(SELECT_ALL))
+
+
+def load_submissions(
+    transaction: Transaction, submission_ids: Collection[UUID]
+) -> dict[UUID, SubmissionResponse]:
+    """Return the submissions by id, without those that are missing or forbidden."""
+    document = transaction.session.scalar(SELECT_BY_IDS, {"ids": list(submission_ids)})
+    return {item.id: item for item in SUBMISSION_LIST_ADAPTER.validate_json(document)}
+
+
+def build_forbidden_error(submission_id: UUID) -> ForbiddenError:
+    return ForbiddenError(f"submission id={submission_id} is missing or forbidden")
+
+
+def list_submissions(transaction: Transaction, query: SubmissionQuery) -> Page[SubmissionSummary]:
+    filters = query.model_dump(exclude={"cursor", "limit"}, exclude_none=True)
+    statement = SELECT_SUMMARIES.where(
+        *(Submission.__table__.c[name] == value for name, value in filters.items())
+    )
+    rows, next_cursor = fetch_page(
+        transaction.session,
+        statement,
+        query,
+        (Submission.submitted_at, Submission.id),
+        is_ascending=query.status == "pending",
+    )
+    items = [SubmissionSummary.model_validate(row) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def get_submission_detail(transaction: Transaction, submission_id: UUID) -> SubmissionDetail:
+    submission = load_submissions(transaction, [submission_id]).get(submission_id)
+    if submission is None:
+        raise build_forbidden_error(submission_id)
+    previous_values = (
+        select(SubmissionRevision.values)
+        .where(
+            SubmissionRevision.submission_id == submission_id,
+            SubmissionRevision.revision < submission.revision,
+        )
+        .order_by(SubmissionRevision.revision.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    context = transaction.session.execute(
+        SELECT_SUMMARIES.add_columns(
+            TemplateVersion.fields,
+            Internship.site_name,
+            Internship.unit,
+            previous_values.label("previous_values"),
+        )
+        .join(Internship, Internship.id == Template.internship_id)
+        .where(Submission.id == submission_id)
+    ).one_or_none()
+    if context is None:
+        raise build_forbidden_error(submission_id)
+    goals = list_goal_progress(transaction, GoalQuery(enrollment_id=submission.enrollment_id))
+    matched_goals = [goal for goal in goals if goal.id in submission.goal_ids]
+    return SubmissionDetail.model_validate(
+        {**context._asdict(), **dict(submission), "goals": matched_goals}
+    )

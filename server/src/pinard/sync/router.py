@@ -1,0 +1,23 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Response
+
+from pinard.dependencies import CallerDependency
+from pinard.sync import service
+from pinard.sync.schemas import Snapshot
+
+router = APIRouter(tags=["sync"])
+
+
+@router.get("/sync", response_model=Snapshot, responses={304: {"description": "Unchanged"}})
+def get_snapshot(
+    caller: CallerDependency, if_none_match: Annotated[str | None, Header()] = None
+) -> Response:
+    """`X-Server-Time` lets the app detect an incorrect device clock."""
+    with caller.begin() as transaction:
+        etag = service.compute_etag(transaction)
+        headers = {"ETag": etag, "X-Server-Time": transaction.now.isoformat()}
+        if if_none_match == etag:
+            return Response(status_code=304, headers=headers)
+        snapshot = service.build_snapshot(transaction)
+    return Response(snapshot.model_dump_json(), media_type="application/json", headers=headers)

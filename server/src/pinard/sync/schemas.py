@@ -1,0 +1,16 @@
+from pinard.enrollments.schemas import EnrollmentResponse
+from pinard.goals.schemas import GoalProgressResponse
+from pinard.internships.schemas import InternshipResponse
+from pinard.schemas import ResponseModel
+from pinard.submissions.schemas import SubmissionResponse
+from pinard.templates.schemas import TemplateResponse
+
+
+class Snapshot(ResponseModel):
+    """Everything that a student's screens show."""
+
+    submissions: list[SubmissionResponse]
+    templates: list[TemplateResponse]
+    goals: list[GoalProgressResponse]
+    enrollments: list[EnrollmentResponse]
+    internships: list[InternshipResponse]

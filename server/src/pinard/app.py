@@ -14,6 +14,9 @@ from pinard.dependencies import Resources
 from pinard.error_handlers import register_error_handlers
 from pinard.errors import ErrorResponse
 from pinard.mail import Mailer
+from pinard.middleware.body_limit import BodyLimitErrorMiddleware
+from pinard.middleware.headers import ResponseHeadersMiddleware
+from pinard.middleware.request_log import RequestLogMiddleware
 from pinard.routers import ROUTERS
 from pinard.settings import Settings
 
@@ -48,6 +51,9 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     engine = create_request_engine(settings.database_url)
     app.state.resources = Resources(settings, engine, mailer, clock)
     app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     if settings.web_directory:
         app.frontend("/app", directory=settings.web_directory, fallback="index.html")
 

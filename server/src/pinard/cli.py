@@ -13,9 +13,12 @@ from pinard.app import create_api, create_app
 from pinard.clock import get_system_time
 from pinard.departments.service import DepartmentCreate, create_department
 from pinard.errors import ApiError
+from pinard.log_format import LOG_CONFIG
 from pinard.mail import SmtpMailer
 from pinard.migrations.runner import is_schema_current, migrate_database
 from pinard.settings import DatabaseSettings, Settings
+
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
 def create_production_app() -> FastAPI:
@@ -49,6 +52,11 @@ def run_serve(arguments: argparse.Namespace) -> None:
         host=arguments.host,
         port=arguments.port,
         workers=arguments.workers,
+        log_config=LOG_CONFIG,
+        access_log=False,
+        server_header=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        timeout_graceful_shutdown=10,
     )
 
 

@@ -13,10 +13,9 @@ router = APIRouter(tags=["sync"])
 def get_snapshot(
     caller: CallerDependency, if_none_match: Annotated[str | None, Header()] = None
 ) -> Response:
-    """`X-Server-Time` lets the app detect an incorrect device clock."""
     with caller.begin() as transaction:
         etag = service.compute_etag(transaction)
-        headers = {"ETag": etag, "X-Server-Time": transaction.now.isoformat()}
+        headers = {"ETag": etag}
         if if_none_match == etag:
             return Response(status_code=304, headers=headers)
         snapshot = service.build_snapshot(transaction)

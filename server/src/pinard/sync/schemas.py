@@ -1,6 +1,7 @@
 from pinard.enrollments.schemas import EnrollmentResponse
 from pinard.goals.schemas import GoalProgressResponse
 from pinard.internships.schemas import InternshipResponse
+from pinard.problem_reports.schemas import ProblemReportResponse
 from pinard.schemas import ResponseModel
 from pinard.submissions.schemas import SubmissionResponse
 from pinard.templates.schemas import TemplateResponse
@@ -14,3 +15,4 @@ class Snapshot(ResponseModel):
     goals: list[GoalProgressResponse]
     enrollments: list[EnrollmentResponse]
     internships: list[InternshipResponse]
+    problem_reports: list[ProblemReportResponse]

@@ -9,6 +9,7 @@ from pinard.errors import ForbiddenError
 from pinard.goals.schemas import GoalQuery
 from pinard.goals.service import list_goal_progress
 from pinard.internships.service import list_internships
+from pinard.problem_reports.service import list_own_problem_reports
 from pinard.submissions.queries import load_visible_submissions
 from pinard.sync.schemas import Snapshot
 from pinard.templates.service import list_template_versions
@@ -54,4 +55,5 @@ def build_snapshot(transaction: Transaction) -> Snapshot:
         goals=list_goal_progress(transaction, GoalQuery(student_id=transaction.user.id)),
         enrollments=list_enrollments(transaction, EnrollmentQuery()),
         internships=list_internships(transaction),
+        problem_reports=list_own_problem_reports(transaction),
     )

@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite runs as WebAssembly on the web.
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList = [...config.resolver.blockList, /[\\/]\.venv[\\/]/];
+
+module.exports = config;

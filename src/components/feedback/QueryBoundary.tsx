@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { toApiError } from '@/api/ApiError';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+
+import { FailurePlaceholder } from './FailurePlaceholder';
+import { ListSkeleton } from './ListSkeleton';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+/** The skeleton of a query that has no data yet, or its error with a retry. */
+export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactElement {
+  if (!query.error) return <ListSkeleton />;
+  return (
+    <FailurePlaceholder
+      error={query.error}
+      isRetrying={query.isFetching}
+      onRetry={() => void query.refetch()}
+    />
+  );
+}
+
+interface QueryBoundaryProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the body of a screen once `query` has data. Stale data survives a failed refetch. */
+export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
+  const isForbidden = Boolean(query.error) && toApiError(query.error).status === 403;
+  if (query.data !== undefined && !isForbidden) return children(query.data);
+  return (
+    <ScrollBody>
+      <QueryPlaceholder query={query} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { defineStyles, radii, sizes } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import type { TextColor } from './Text';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  color?: TextColor;
+  isDisabled?: boolean;
+}
+
+export function IconButton(props: IconButtonProps): ReactElement {
+  const { icon, label, onPress, color, isDisabled } = props;
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, color === 'onBrand' && styles.onBrand, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} size={22} color={color} />
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  onBrand: { backgroundColor: palette.onBrandFill },
+  disabled: { opacity: 0.35 },
+}));

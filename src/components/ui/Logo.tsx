@@ -1,0 +1,7 @@
+import logo from '@assets/logo.png';
+import type { ReactElement } from 'react';
+import { Image } from 'react-native';
+
+export function Logo({ size }: { size: number }): ReactElement {
+  return <Image aria-hidden source={logo} style={{ width: size, height: size }} />;
+}

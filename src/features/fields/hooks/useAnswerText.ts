@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Answers, FieldDefinition } from '@/api/types';
+import { getMaxLength, getOptionLabel, isAnswered } from '@/domain/answers';
+import { isCalendarDate } from '@/domain/dates';
+import { joinDetails } from '@/domain/text';
+import { useFormatter } from '@/hooks/useFormatter';
+
+interface AnswerText {
+  /** Returns null for a field without an answer. */
+  formatAnswer(field: FieldDefinition, value: unknown): string | null;
+  /** Joins the answers that a list row shows. */
+  summarizeAnswers(fields: FieldDefinition[], values: Answers): string;
+  describeAnswerError(field: FieldDefinition, code: string): string;
+}
+
+export function useAnswerText(): AnswerText {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return useMemo(() => {
+    function formatQuantity(field: FieldDefinition, value: unknown): string {
+      const text = typeof value === 'number' ? formatter.formatNumber(value) : String(value);
+      return field.unit ? `${text} ${field.unit}` : text;
+    }
+
+    function formatAnswer(field: FieldDefinition, value: unknown): string | null {
+      if (!isAnswered(value)) return null;
+      switch (field.type) {
+        case 'number':
+          return formatQuantity(field, value);
+        case 'date':
+          return isCalendarDate(String(value)) ? formatter.formatDate(String(value)) : null;
+        case 'checkbox':
+          return t(value ? 'common.yes' : 'common.no');
+        case 'choice':
+        case 'multi_choice':
+          return [value]
+            .flat()
+            .map((option) => getOptionLabel(field, String(option)))
+            .join(', ');
+        default:
+          return String(value);
+      }
+    }
+
+    return {
+      formatAnswer,
+      summarizeAnswers: (fields, values) =>
+        joinDetails(
+          ...fields
+            .filter((field) => field.show_in_list)
+            .map((field) => {
+              const value = values[field.key];
+              if (field.type === 'checkbox') return value === true && field.label;
+              const text = formatAnswer(field, value);
+              const isBareNumber = field.type === 'number' && !field.unit;
+              return text && isBareNumber ? `${field.label} ${text}` : text;
+            }),
+        ),
+      describeAnswerError: (field, code) =>
+        t(`fields.errors.${code}` as 'fields.errors.invalid', {
+          defaultValue: t('fields.errors.invalid'),
+          replace: {
+            min: formatQuantity(field, field.min),
+            max: formatQuantity(field, field.max),
+            maxLength: formatter.formatNumber(getMaxLength(field)),
+          },
+        }),
+    };
+  }, [t, formatter]);
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { TextField } from '@/components/ui/TextField';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import type { AnswerInputProps } from './types';
+
+export function TextAnswerInput(props: AnswerInputProps): ReactElement {
+  const { field, frame, value, onChange, inputRef } = props;
+  return (
+    <TextField
+      {...frame}
+      ref={inputRef}
+      multiline={field.type === 'note'}
+      autoComplete="off"
+      value={typeof value === 'string' ? value : ''}
+      onChangeText={onChange}
+    />
+  );
+}
+
+/** Stores the typed text. It is parsed on submit, so that a draft never loses a keystroke. */
+export function NumberAnswerInput(props: AnswerInputProps): ReactElement {
+  const { field, frame, value, onChange, inputRef } = props;
+  const formatter = useFormatter();
+  // The number pads of iOS have no minus sign.
+  const needsMinusKey = Platform.OS === 'ios' && (field.min ?? 0) < 0;
+  const numberPad = field.is_integer ? 'numeric' : 'decimal';
+  return (
+    <TextField
+      {...frame}
+      ref={inputRef}
+      unit={field.unit}
+      autoComplete="off"
+      inputMode={needsMinusKey ? undefined : numberPad}
+      keyboardType={needsMinusKey ? 'numbers-and-punctuation' : undefined}
+      value={typeof value === 'number' ? formatter.formatPlainNumber(value) : String(value ?? '')}
+      onChangeText={onChange}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { revokeToken } from '@/api/auth';
+import { useConfirmation } from '@/components/feedback/Confirmation';
+import { useServices } from '@/providers/servicesContext';
+import { useSession } from '@/providers/sessionContext';
+import { StudentDataContext } from '@/providers/studentDataContext';
+
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { sessionStore } = useServices();
+  const { api } = useSession();
+  const studentData = use(StudentDataContext);
+  const requestConfirmation = useConfirmation();
+
+  return async () => {
+    const unsentCount = studentData?.countUnsent() ?? 0;
+    const isConfirmed = await requestConfirmation({
+      title: unsentCount > 0 ? t('profile.unsent', { count: unsentCount }) : t('profile.confirm'),
+      message: t(unsentCount > 0 ? 'profile.unsentMessage' : 'profile.confirmMessage'),
+      confirmLabel: t('profile.signOut'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    studentData?.syncEngine.stop();
+    try {
+      await studentData?.logbook.clearCache();
+    } finally {
+      sessionStore.setState({ session: null });
+      // Offline, the token is only deleted from this device, and expires on the server by itself.
+      revokeToken(api).catch(() => undefined);
+    }
+  };
+}

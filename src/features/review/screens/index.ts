@@ -1,0 +1,2 @@
+export { ReviewQueueScreen } from './ReviewQueueScreen';
+export { SubmissionReviewScreen } from './SubmissionReviewScreen';

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+
+import type { SignIn } from '../hooks/useSignIn';
+import { SignInError } from './SignInError';
+
+export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState(signIn.expiredUser?.email ?? '');
+  const sendCode = (): void => void signIn.sendCode(email.trim());
+  return (
+    <>
+      <Text variant="title" role="heading">
+        {t('signIn.title')}
+      </Text>
+      <Text color="textSecondary">{t('signIn.introduction')}</Text>
+      <TextField
+        label={t('common.email')}
+        value={email}
+        onChangeText={setEmail}
+        onSubmitEditing={sendCode}
+        isOutlined
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      {signIn.error && <SignInError error={signIn.error} />}
+      <Button label={t('signIn.sendCode')} isLoading={signIn.isBusy} onPress={sendCode} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+export const sync = {
+  waiting_one: '{{count}} form waiting to upload',
+  waiting_other: '{{count}} forms waiting to upload',
+  savedOnDevice: 'Saved on this device',
+  sendNow: 'Send now',
+  notUpdated: 'Could not update',
+  worksOffline: 'You can still fill in forms.',
+  wrongClock: {
+    title: 'This device has the wrong date or time',
+    message: 'Set it to automatic in the device settings, then check the dates in your drafts.',
+  },
+  otherTab: {
+    title: 'Pinard is open in another tab',
+    message: 'Use that tab, or close it and this one will take over. Your drafts are safe.',
+  },
+  storageFailed: {
+    title: 'Your forms could not be opened',
+    message:
+      'Check that this device has free space and that the app is up to date. In a browser, use a normal window and an https address.',
+  },
+};

@@ -1,0 +1,3 @@
+export const validation = {
+  email: 'Enter an e-mail address, such as name@university.edu.',
+};

@@ -1,0 +1,17 @@
+export const fields = {
+  noAnswer: 'Yanıt yok',
+  redacted: 'Gizlilik nedeniyle kaldırıldı',
+  previousAnswer: 'Önceki yanıt: {{answer}}',
+  errors: {
+    required: 'Bu alan zorunlu',
+    invalid: 'Bu yanıtı kontrol edin',
+    too_long: 'En çok {{maxLength}} karakter yazın',
+    not_a_number: '36,8 gibi bir sayı girin',
+    not_an_integer: 'Nokta ya da virgül olmadan tam sayı girin',
+    ambiguous_number:
+      'Binlikler için nokta ya da virgül kullanmayın. Ondalık sayıysa sonuna 0 ekleyin.',
+    below_min: 'En az {{min}} girin',
+    above_max: 'En çok {{max}} girin',
+    future_date: 'Bugünü ya da daha önceki bir günü seçin',
+  },
+};

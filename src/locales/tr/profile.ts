@@ -1,0 +1,12 @@
+export const profile = {
+  title: 'Profil',
+  department: 'Bölüm',
+  language: 'Dil',
+  signOut: 'Çıkış yap',
+  confirm: 'Çıkış yapılsın mı?',
+  confirmMessage: 'Yeniden giriş için internet bağlantısı ve yeni bir kod gerekir.',
+  unsent_one: '{{count}} kayıt henüz gönderilmedi',
+  unsent_other: '{{count}} kayıt henüz gönderilmedi',
+  unsentMessage:
+    'Gönderilmeyen kayıtlar yalnızca bu cihazda kalır. Bu cihazda yeniden giriş yapana kadar bölümünüze ulaşmaz.',
+};

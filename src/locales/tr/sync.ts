@@ -1,0 +1,23 @@
+export const sync = {
+  waiting_one: '{{count}} form gönderilmeyi bekliyor',
+  waiting_other: '{{count}} form gönderilmeyi bekliyor',
+  savedOnDevice: 'Bu cihaza kaydedildi',
+  sendNow: 'Şimdi gönder',
+  notUpdated: 'Güncellenemedi',
+  worksOffline: 'Form doldurmaya devam edebilirsiniz.',
+  wrongClock: {
+    title: 'Bu cihazın tarihi ya da saati yanlış',
+    message:
+      'Cihaz ayarlarından otomatik saati açın, ardından taslaklarınızdaki tarihleri kontrol edin.',
+  },
+  otherTab: {
+    title: 'Pinard başka bir sekmede açık',
+    message:
+      'O sekmeyi kullanın ya da kapatın; kapattığınızda buradan devam edersiniz. Taslaklarınız güvende.',
+  },
+  storageFailed: {
+    title: 'Formlarınız açılamadı',
+    message:
+      'Cihazda boş alan olduğundan ve uygulamanın güncel olduğundan emin olun. Tarayıcıda gizli olmayan bir pencere ve https adresi kullanın.',
+  },
+};

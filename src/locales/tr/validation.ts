@@ -1,0 +1,3 @@
+export const validation = {
+  email: 'ad@universite.edu.tr biçiminde bir e-posta adresi girin.',
+};

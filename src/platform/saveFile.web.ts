@@ -1,0 +1,11 @@
+import type { ExportedFile } from './saveFile';
+
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export async function saveFile({ name, mimeType, bytes }: ExportedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}

@@ -10,11 +10,13 @@ import { review } from './review';
 import { signIn } from './signIn';
 import { sync } from './sync';
 import { validation } from './validation';
+import { management } from './management';
+import { reporting } from './reporting';
+import { graduation } from './graduation';
 
 export const en = {
   common,
   editor,
-  errors,
   fields,
   forms,
   goals,
@@ -24,4 +26,8 @@ export const en = {
   signIn,
   sync,
   validation,
+  ...management,
+  ...reporting,
+  ...graduation,
+  errors: { ...errors, ...management.errors, ...reporting.errors, ...graduation.errors },
 };

@@ -11,11 +11,13 @@ import { review } from './review';
 import { signIn } from './signIn';
 import { sync } from './sync';
 import { validation } from './validation';
+import { management } from './management';
+import { reporting } from './reporting';
+import { graduation } from './graduation';
 
 export const tr: typeof en = {
   common,
   editor,
-  errors,
   fields,
   forms,
   goals,
@@ -25,4 +27,8 @@ export const tr: typeof en = {
   signIn,
   sync,
   validation,
+  ...management,
+  ...reporting,
+  ...graduation,
+  errors: { ...errors, ...management.errors, ...reporting.errors, ...graduation.errors },
 };

@@ -2,10 +2,20 @@ import type { Role } from '@/api/types';
 
 import type { RouteDefinition, TabDefinition } from '../types';
 import * as account from './account';
+import * as graduation from './graduation';
+import * as management from './management';
+import * as reporting from './reporting';
 import * as review from './review';
 import * as student from './student';
 
-const AREAS: { tabs?: TabDefinition[]; routes: RouteDefinition[] }[] = [account, student, review];
+const AREAS: { tabs?: TabDefinition[]; routes: RouteDefinition[] }[] = [
+  account,
+  student,
+  review,
+  management,
+  reporting,
+  graduation,
+];
 
 export function listTabs(role: Role): TabDefinition[] {
   return AREAS.flatMap((area) => area.tabs ?? [])

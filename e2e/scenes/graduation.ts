@@ -1,0 +1,3 @@
+import type { Scene } from './types';
+
+export const scenes: Scene[] = [];

@@ -6,6 +6,8 @@ declare module '../types' {
     Review: undefined;
   }
   interface StackParams {
+    ReviewQueue: { filter?: 'overdue' | 'unassigned'; consultantId?: string } | undefined;
+    SubmissionList: { studentId?: string } | undefined;
     SubmissionReview: { submissionId: string };
   }
 }

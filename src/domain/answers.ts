@@ -2,6 +2,8 @@
 import type { Answers, FieldDefinition } from '@/api/types';
 
 import { isCalendarDate } from './dates';
+import { containsNationalId } from './privacy';
+import { listRowFields, MAX_ROW_COUNT, sortRows, toRows } from './series';
 
 export type AnswerError =
   | 'required'
@@ -12,7 +14,10 @@ export type AnswerError =
   | 'ambiguous_number'
   | 'below_min'
   | 'above_max'
-  | 'future_date';
+  | 'future_date'
+  | 'national_id'
+  | 'invalid_row'
+  | 'too_many_rows';
 
 type Validator = (field: FieldDefinition, value: unknown, today: string) => AnswerError | null;
 
@@ -48,13 +53,15 @@ export function parseDecimal(field: FieldDefinition, input: string): number | An
 
 const validateText: Validator = (field, value) => {
   if (typeof value !== 'string' || value.includes('\0')) return 'invalid';
-  return [...value].length > getMaxLength(field) ? 'too_long' : null;
+  if ([...value].length > getMaxLength(field)) return 'too_long';
+  return containsNationalId(value) ? 'national_id' : null;
 };
 
 const validateNumber: Validator = (field, input) => {
   const value = typeof input === 'string' ? parseDecimal(field, input) : input;
   if (typeof value === 'string') return value as AnswerError;
   if (typeof value !== 'number' || Math.abs(value) > MAX_NUMBER_MAGNITUDE) return 'not_a_number';
+  if (containsNationalId(String(Math.trunc(value)))) return 'national_id';
   if (field.is_integer && !Number.isInteger(value)) return 'not_an_integer';
   return findRangeError(field, value);
 };
@@ -74,6 +81,16 @@ const validateMultiChoice: Validator = (field, value, today) =>
     ? null
     : 'invalid';
 
+const validateSeries: Validator = (field, value, today) => {
+  const rows = toRows(value);
+  if (!Array.isArray(value) || rows.length < value.length) return 'invalid';
+  if (rows.length > MAX_ROW_COUNT) return 'too_many_rows';
+  const rowFields = listRowFields(field);
+  const errors = rows.flatMap((row) => Object.values(findAnswerErrors(rowFields, row, today)));
+  if (errors.includes('national_id')) return 'national_id';
+  return errors.length > 0 ? 'invalid_row' : null;
+};
+
 const VALIDATOR_BY_TYPE: Record<FieldDefinition['type'], Validator> = {
   text: validateText,
   note: validateText,
@@ -84,6 +101,7 @@ const VALIDATOR_BY_TYPE: Record<FieldDefinition['type'], Validator> = {
   choice: validateChoice,
   multi_choice: validateMultiChoice,
   checkbox: (_, value) => (typeof value === 'boolean' ? null : 'invalid'),
+  series: validateSeries,
 };
 
 /** Returns an error per invalid key. In `inputs`, a number may still be the typed text. */
@@ -105,13 +123,18 @@ export function findAnswerErrors(
   return errors;
 }
 
+function parseAnswer(field: FieldDefinition, input: unknown): unknown {
+  if (field.type === 'series') {
+    return sortRows(toRows(input)).map((row) => parseAnswers(listRowFields(field), row));
+  }
+  return field.type === 'number' && typeof input === 'string' ? parseDecimal(field, input) : input;
+}
+
 /** Converts validated `inputs` to the answers that the server stores. */
 export function parseAnswers(fields: FieldDefinition[], inputs: Answers): Answers {
   const answers: Answers = {};
   for (const field of fields.filter(({ key }) => isAnswered(inputs[key]))) {
-    const input = inputs[field.key];
-    const isTypedNumber = field.type === 'number' && typeof input === 'string';
-    answers[field.key] = isTypedNumber ? parseDecimal(field, input) : input;
+    answers[field.key] = parseAnswer(field, inputs[field.key]);
   }
   return answers;
 }

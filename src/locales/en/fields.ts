@@ -13,5 +13,8 @@ export const fields = {
     below_min: 'Enter {{min}} or more',
     above_max: 'Enter {{max}} or less',
     future_date: 'Choose today or an earlier day',
+    national_id: 'Remove the national ID number. A logbook must not identify a patient.',
+    invalid_row: 'Correct the marked observations',
+    too_many_rows: 'Record at most {{maxRowCount}} observations',
   },
 };

@@ -1,21 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 
 import type { Answers, FieldDefinition } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 
 import { useAnswerText } from '../hooks/useAnswerText';
+import { useFieldLayout } from '../hooks/useFieldLayout';
 import { AnswerInput } from '../inputs/AnswerInput';
 import { groupIntoSections } from '../sections';
-
-const COMPACT_WIDTH_BY_TYPE: Partial<Record<FieldDefinition['type'], DimensionValue>> = {
-  number: '40%',
-  date: '54%',
-  time: '36%',
-};
-const MAX_COMPACT_LABEL_LENGTH = 19;
 
 /** Subscribes to one answer, so that a keystroke renders no other field. */
 function AnswerField({
@@ -49,11 +43,7 @@ interface AnswerFieldsProps {
 /** The inputs of a template, as one card per section. Short inputs share a line. */
 export const AnswerFields = memo(function AnswerFields(props: AnswerFieldsProps): ReactElement[] {
   const { control, fields, onFieldMount } = props;
-  const { fontScale } = useWindowDimensions();
-  const getMinWidth = (field: FieldDefinition): DimensionValue => {
-    const canShareLine = fontScale < 1.3 && field.label.length <= MAX_COMPACT_LABEL_LENGTH;
-    return (canShareLine && COMPACT_WIDTH_BY_TYPE[field.type]) || '100%';
-  };
+  const getFieldLayout = useFieldLayout();
   return groupIntoSections(fields).map((section, index) => (
     <Card key={index} title={section.title}>
       <Row shouldWrap align="flex-start">
@@ -62,7 +52,7 @@ export const AnswerFields = memo(function AnswerFields(props: AnswerFieldsProps)
             key={field.key}
             ref={(view) => onFieldMount?.(field.key, view)}
             collapsable={false}
-            style={{ flexGrow: 1, flexBasis: getMinWidth(field) }}
+            style={getFieldLayout(field)}
           >
             <AnswerField control={control} field={field} />
           </View>

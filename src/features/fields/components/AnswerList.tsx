@@ -7,6 +7,7 @@ import { RowCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { isAnswered } from '@/domain/answers';
+import { SeriesAnswer } from '@/features/series/SeriesAnswer';
 import { defineStyles, spacing } from '@/theme';
 
 import { useAnswerText } from '../hooks/useAnswerText';
@@ -34,6 +35,10 @@ function AnswerRow(
   const isChanged = previousValues && hasAnswerChanged(field.key, values, previousValues);
   const previousText = isChanged ? formatAnswer(field, previousValues[field.key]) : null;
   const missingText = t(redactedKeys?.includes(field.key) ? 'fields.redacted' : 'fields.noAnswer');
+  if (field.type === 'series' && text) {
+    const previousValue = isChanged ? (previousValues[field.key] ?? []) : undefined;
+    return <SeriesAnswer field={field} value={values[field.key]} previousValue={previousValue} />;
+  }
   return (
     <Row shouldWrap justify="space-between" gap="xs" style={styles.row}>
       <Text color="textSecondary" style={field.type === 'note' ? styles.noteLabel : styles.label}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Answers, FieldDefinition } from '@/api/types';
 import { getMaxLength, getOptionLabel, isAnswered } from '@/domain/answers';
 import { isCalendarDate } from '@/domain/dates';
+import { MAX_ROW_COUNT, toRows } from '@/domain/series';
 import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -31,6 +32,8 @@ export function useAnswerText(): AnswerText {
           return formatQuantity(field, value);
         case 'date':
           return isCalendarDate(String(value)) ? formatter.formatDate(String(value)) : null;
+        case 'series':
+          return t('series.rowCount', { count: toRows(value).length });
         case 'checkbox':
           return t(value ? 'common.yes' : 'common.no');
         case 'choice':
@@ -64,6 +67,7 @@ export function useAnswerText(): AnswerText {
           replace: {
             min: formatQuantity(field, field.min),
             max: formatQuantity(field, field.max),
+            maxRowCount: MAX_ROW_COUNT,
             maxLength: formatter.formatNumber(getMaxLength(field)),
           },
         }),

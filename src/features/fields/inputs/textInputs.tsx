@@ -1,22 +1,33 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { Banner } from '@/components/feedback/Banner';
+import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { containsContactDetails } from '@/domain/privacy';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import type { AnswerInputProps } from './types';
 
 export function TextAnswerInput(props: AnswerInputProps): ReactElement {
   const { field, frame, value, onChange, inputRef } = props;
+  const { t } = useTranslation();
+  const text = typeof value === 'string' ? value : '';
   return (
-    <TextField
-      {...frame}
-      ref={inputRef}
-      multiline={field.type === 'note'}
-      autoComplete="off"
-      value={typeof value === 'string' ? value : ''}
-      onChangeText={onChange}
-    />
+    <Column gap="sm">
+      <TextField
+        {...frame}
+        ref={inputRef}
+        multiline={field.type === 'note'}
+        autoComplete="off"
+        value={text}
+        onChangeText={onChange}
+      />
+      {!frame.error && containsContactDetails(text) && (
+        <Banner tone="warning" icon="shield-half" title={t('privacy.contactDetails')} />
+      )}
+    </Column>
   );
 }
 

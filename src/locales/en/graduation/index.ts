@@ -1,1 +1,4 @@
-export const graduation = { errors: {} };
+import { privacy } from './privacy';
+import { series } from './series';
+
+export const graduation = { privacy, series, errors: {} };

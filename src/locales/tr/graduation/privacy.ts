@@ -1,0 +1,20 @@
+export const privacy = {
+  contactDetails: 'Bu bir telefon numarasına ya da e-posta adresine benziyor. Hastaya aitse silin.',
+  label: {
+    title: 'Bu alan hastanın kimliğini açığa çıkarabilir',
+    message: 'Staj defterinde hastanın adı, kimlik numarası, adresi ya da telefonu bulunmamalıdır.',
+  },
+  redact: {
+    open: 'Hasta bilgisini kaldır',
+    subtitle: 'Hastanın kimliğini açığa çıkaran yanıtı seçin.',
+    empty: 'Bu formda kaldırılabilecek bir yanıt yok.',
+    earlierOnly: 'Yalnızca önceki bir sürümde',
+    commentsHint: 'Bir değerlendirme yorumu bu bilgiyi başka sözcüklerle yineliyorsa kullanın.',
+    comments: 'Tüm değerlendirme yorumlarını da kaldır',
+    action: 'Yanıtı kaldır',
+    confirmTitle: '“{{label}}” kalıcı olarak kaldırılsın mı?',
+    confirmMessage:
+      'Formun tüm sürümlerinden, onu alıntılayan yorumlardan ve öğrencinin telefonundan silinir. Bu işlem geri alınamaz. Sayılar değişmez.',
+    done: 'Yanıt kaldırıldı',
+  },
+};

@@ -14,13 +14,11 @@ from pinard.dependencies import Resources
 from pinard.error_handlers import register_error_handlers
 from pinard.errors import ErrorResponse
 from pinard.mail import Mailer
-from pinard.middleware.body_limit import BodyLimitErrorMiddleware
+from pinard.middleware.body_limit import BodyLimitMiddleware
 from pinard.middleware.headers import ResponseHeadersMiddleware
 from pinard.middleware.request_log import RequestLogMiddleware
 from pinard.routers import ROUTERS
 from pinard.settings import Settings
-
-MAX_BODY_BYTES = 2 * 1024 * 1024
 
 
 @asynccontextmanager
@@ -35,7 +33,6 @@ def create_api() -> FastAPI:
         title="Pinard",
         version=version("pinard"),
         openapi_url=None,
-        max_body_size=MAX_BODY_BYTES,
         lifespan=dispose_engine_on_shutdown,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
@@ -51,8 +48,8 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     engine = create_request_engine(settings.database_url)
     app.state.resources = Resources(settings, engine, mailer, clock)
     app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
-    app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     if settings.web_directory:
         app.frontend("/app", directory=settings.web_directory, fallback="index.html")

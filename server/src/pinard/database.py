@@ -9,12 +9,14 @@ from sqlalchemy import Engine, NullPool, create_engine
 from sqlalchemy.orm import Session
 
 from pinard.errors import ForbiddenError
-from pinard.models import DepartmentRow
+from pinard.models import DepartmentRow, import_all_models
 from pinard.schemas import Language, Role
 
 RowType = TypeVar("RowType", bound=DepartmentRow)
 
 CONNECT_TIMEOUT_SECONDS = 5
+
+import_all_models()
 
 
 def create_request_engine(database_url: str) -> Engine:
@@ -23,6 +25,8 @@ def create_request_engine(database_url: str) -> Engine:
         database_url,
         connect_args={
             "options": "-c role=pinard_anonymous -c jit=off -c timezone=UTC",
+            # A database host that stops answering gives an error instead of a hung request.
+            "tcp_user_timeout": 10_000,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
         },
         pool_size=10,

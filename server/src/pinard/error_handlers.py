@@ -11,12 +11,15 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.types import Scope
 
 from pinard.errors import (
     ApiError,
     ConflictError,
     ForbiddenError,
     InvalidInputError,
+    TooLargeError,
     UnavailableError,
 )
 
@@ -31,6 +34,15 @@ ERROR_CODE_BY_CONSTRAINT = {
 
 def render_error(error: ApiError) -> JSONResponse:
     return JSONResponse(error.to_response().model_dump(mode="json"), error.status_code)
+
+
+def build_body_limit_error(scope: Scope) -> TooLargeError:
+    max_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
+    return TooLargeError(
+        "too_large",
+        f"the request body exceeds max_body_size={max_bytes} bytes",
+        {"max_bytes": max_bytes, "max_megabytes": round(max_bytes / 2**20)},
+    )
 
 
 def translate_database_error(error: DBAPIError) -> ApiError:
@@ -85,7 +97,9 @@ def register_error_handlers(app: FastAPI) -> None:
         return render_error(invalid_input)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == 413:
+            return render_error(build_body_limit_error(request.scope))
         api_error = ApiError(HTTPStatus(error.status_code).name.lower(), error.detail)
         api_error.status_code = error.status_code
         return render_error(api_error)

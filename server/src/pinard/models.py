@@ -1,5 +1,7 @@
 """The declarative base and the column conventions of every table."""
 
+import importlib
+import pkgutil
 from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
@@ -7,6 +9,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, DateTime, ForeignKey, ForeignKeyConstraint, MetaData, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+import pinard
 
 
 class Base(DeclarativeBase):
@@ -34,6 +38,13 @@ class DepartmentRow(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
     department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"), sort_order=-1)
+
+
+def import_all_models() -> None:
+    """Register every table. Foreign keys name their tables as text, which imports nothing."""
+    for module in pkgutil.walk_packages(pinard.__path__, "pinard."):
+        if module.name.endswith(".models"):
+            importlib.import_module(module.name)
 
 
 def build_department_reference(column_name: str, table_name: str) -> ForeignKeyConstraint:

@@ -41,7 +41,8 @@ Revision = Annotated[int, Field(ge=1, le=1_000_000)]
 
 
 class RequestModel(BaseModel):
-    model_config = ConfigDict(extra="forbid")
+    # A length limit also makes Pydantic refuse unpaired surrogates, which UTF-8 cannot encode.
+    model_config = ConfigDict(extra="forbid", str_max_length=100_000)
 
 
 class UpdateModel(RequestModel):

@@ -1,18 +1,12 @@
 """Alembic's entry point."""
 
-import importlib
-import pkgutil
-
 from alembic import context
 
-import pinard
 from pinard.database import create_owner_engine
-from pinard.models import Base
+from pinard.models import Base, import_all_models
 from pinard.settings import DatabaseSettings
 
-for module in pkgutil.walk_packages(pinard.__path__, "pinard."):
-    if module.name.endswith(".models"):
-        importlib.import_module(module.name)
+import_all_models()
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 

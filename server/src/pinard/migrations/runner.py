@@ -22,10 +22,14 @@ def execute_sql_file(connection: Connection, name: str) -> None:
     connection.exec_driver_sql(script, execution_options={"no_parameters": True})
 
 
-def migrate_database(database_url: str) -> None:
-    """Roles belong to the cluster and are absent from a dump, so every run checks for them."""
+def create_roles(database_url: str) -> None:
+    """Create the missing roles. They belong to the cluster, so a dump does not hold them."""
     with create_owner_engine(database_url).begin() as connection:
         execute_sql_file(connection, "roles.sql")
+
+
+def migrate_database(database_url: str) -> None:
+    create_roles(database_url)
     command.upgrade(build_alembic_config(database_url), "head")
 
 

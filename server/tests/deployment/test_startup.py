@@ -1,0 +1,23 @@
+import pytest
+
+from tests.support.databases import create_temporary_database
+from tests.support.production import build_environment, run_pinard
+
+
+@pytest.mark.parametrize("secret", ["", "too-short", "x" * 40])
+def test_serve_refuses_a_missing_or_weak_secret(database_url, secret):
+    result = run_pinard(build_environment(database_url) | {"TOKEN_SECRET": secret}, "serve")
+    assert (result.returncode, result.stderr.split(":")[1]) == (1, " TOKEN_SECRET")
+
+
+def test_serve_refuses_an_old_schema():
+    with create_temporary_database() as database_url:
+        result = run_pinard(build_environment(database_url), "serve")
+    assert (result.returncode, "run `pinard migrate`" in result.stderr) == (1, True)
+
+
+def test_create_department_names_an_invalid_option(database_url):
+    arguments = ["--name=A", "--language=tr", "--head-email=a@example.edu", "--head-name=A"]
+    environment = build_environment(database_url)
+    result = run_pinard(environment, "create-department", "--timezone=Istanbul", *arguments)
+    assert result.stderr.startswith("pinard: --timezone: ")

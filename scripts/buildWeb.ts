@@ -1,7 +1,8 @@
 /** Exports the web app to dist/web, with a service worker that lets it start offline. */
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { generateSW } from 'workbox-build';
+
+import { generateServiceWorker } from './serviceWorker';
 
 const OUTPUT_DIRECTORY = 'dist/web';
 
@@ -20,19 +21,7 @@ async function buildWeb(): Promise<void> {
     stdio: 'inherit',
   });
   addServiceWorkerRegistration();
-  await generateSW({
-    swDest: `${OUTPUT_DIRECTORY}/service-worker.js`,
-    globDirectory: OUTPUT_DIRECTORY,
-    globPatterns: ['**/*.{html,js,css,wasm,ttf,png,ico}'],
-    // Expo writes the fonts and the SQLite module below assets/node_modules.
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
-    navigateFallback: 'index.html',
-    skipWaiting: true,
-    clientsClaim: true,
-    sourcemap: false,
-    inlineWorkboxRuntime: true,
-  });
+  await generateServiceWorker(OUTPUT_DIRECTORY);
 }
 
 void buildWeb();

@@ -33,6 +33,7 @@ export const test = base.extend<Fixtures>({
         ...(isWide && { viewport: WIDE_VIEWPORT }),
       });
       contexts.push(context);
+      const origin = getServerUrl();
       context.on('weberror', (error) => problems.push(String(error.error().stack)));
       context.on('console', (message) => {
         const isFailedRequest = /Failed to load resource|WebSocket/.test(message.text());
@@ -40,7 +41,7 @@ export const test = base.extend<Fixtures>({
       });
       context.on('request', (request) => {
         const url = request.url();
-        if (url.startsWith('http') && !url.startsWith(getServerUrl())) problems.push(url);
+        if (url.startsWith('http') && !url.startsWith(origin)) problems.push(url);
       });
       const page = await context.newPage();
       await page.goto(`/app/${path}`);

@@ -3,7 +3,7 @@ import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import type { Language, Role } from '@/api/types';
 import { en } from '@/locales/en';
 import { tr } from '@/locales/tr';
-import { signIn, type Account } from '@tests/support/department';
+import { createApi, signIn, type Account } from '@tests/support/department';
 import { getServerUrl } from '@tests/support/testServer';
 
 import type { Scene } from '../scenes/types';
@@ -23,6 +23,13 @@ export async function signInDemoAccounts(): Promise<AccountByRole> {
     consultant: await signIn('ayse@example.edu'),
     head: await signIn('nur@example.edu'),
   };
+}
+
+/** The accounts that `globalSetup` has signed in. */
+export function getDemoAccounts(): AccountByRole {
+  const stored: AccountByRole = JSON.parse(String(process.env.PINARD_TEST_ACCOUNTS));
+  for (const account of Object.values(stored)) account.api = createApi(account.token);
+  return stored;
 }
 
 export function createScenePage(browser: Browser, account: Account | null, appearance: Appearance) {

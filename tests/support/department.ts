@@ -57,7 +57,7 @@ export function createTestHttpClient() {
   return httpClient;
 }
 
-function createApi(token?: string) {
+export function createApi(token?: string) {
   return new Api(createTestHttpClient(), { token, getLanguage: () => 'en' });
 }
 

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, connect, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -26,6 +26,14 @@ function isListening(port: number): Promise<boolean> {
     .finally(() => socket.destroy());
 }
 
+export async function waitUntilListening(port: number, child: ChildProcess) {
+  while (!(await isListening(port))) {
+    if (child.exitCode !== null)
+      throw new Error(`dev.server ended with exitCode=${child.exitCode}`);
+    await sleep(100);
+  }
+}
+
 /** Starts the real API on a free port, with a database that is dropped when it stops. */
 export async function startTestServer(...serverArguments: string[]): Promise<TestServer> {
   const port = await findFreePort();
@@ -35,11 +43,7 @@ export async function startTestServer(...serverArguments: string[]): Promise<Tes
     { stdio: ['ignore', 'ignore', 'inherit'] },
   );
   const exit = once(child, 'exit');
-  while (!(await isListening(port))) {
-    if (child.exitCode !== null)
-      throw new Error(`dev.server ended with exitCode=${child.exitCode}`);
-    await sleep(100);
-  }
+  await waitUntilListening(port, child);
   return {
     url: `http://127.0.0.1:${port}`,
     async stop() {

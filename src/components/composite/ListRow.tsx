@@ -4,6 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { getSpaceKeyProps } from '@/platform/spaceKey';
 import { defineStyles, spacing } from '@/theme';
 
 interface ListRowProps {
@@ -42,11 +43,15 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
+  const pressProps = {
+    role: isChecked === undefined ? 'button' : 'checkbox',
+    onPress: () => onPress(),
+  } as const;
   return (
     <Pressable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
+      {...pressProps}
+      {...getSpaceKeyProps(pressProps)}
       aria-checked={isChecked}
-      onPress={() => onPress()}
       style={({ pressed }) => [styles.row, (pressed || isHighlighted) && styles.highlighted]}
     >
       {content}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { getSpaceKeyProps } from '@/platform/spaceKey';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -11,6 +13,7 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
     <Pressable
       role="button"
       {...props}
+      {...getSpaceKeyProps(props)}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
     />
   );

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
+import { createDepartment, getDate } from '@tests/support/department';
+import { buildDraft, TestDevice } from '@tests/support/TestDevice';
+
+test('the status filter shows only the forms with that status', async () => {
+  const department = await createDepartment();
+  await department.approve(await department.submit({ weight: 3100 }));
+  await department.submit({ weight: 3200 });
+  await launchAppAs(department.student);
+  await openTab('Forms');
+  await press('Approved (1)', 'radio');
+  await expectText('3,100 g');
+  expect(screen.queryByText('3,200 g')).toBeNull();
+});
+
+test('no form can be started after the internship has ended', async () => {
+  const { head, student, internship } = await createDepartment();
+  await head.api.patch(`/internships/${internship.id}`, { end_date: getDate(-1) });
+  await launchAppAs(student);
+  await expectText(/ended$/);
+  expect(screen.queryByRole('button', { name: 'New form' })).toBeNull();
+});
+
+test('a conflict draft shows its notice and both versions', async () => {
+  const department = await createDepartment();
+  const { id } = await department.submit({ weight: 3100 });
+  const device = await TestDevice.create();
+  const { logbook } = await device.openLogbook(department.student);
+  await logbook.queueDraft({ ...buildDraft(department, { weight: 3200 }), id });
+  await launchAppAs(department.student, device);
+  await press(/Not delivered/);
+  for (const text of ['Another version was sent first', '3,100 g', '3,200 g'])
+    await expectText(text);
+});
+
+test('a list of 2,000 forms mounts only the visible rows', async () => {
+  const department = await createDepartment();
+  const device = await TestDevice.create();
+  const { logbook } = await device.openLogbook(department.student);
+  for (let index = 0; index < 2000; index++) await logbook.saveDraft(buildDraft(department));
+  await launchAppAs(department.student, device);
+  await openTab('Forms');
+  await expectText('2000 forms in your logbook');
+  expect((await screen.findAllByText('3250 g')).length).toBeLessThan(40);
+});

@@ -2,6 +2,7 @@ from pinard.enrollments.schemas import EnrollmentResponse
 from pinard.goals.schemas import GoalProgressResponse
 from pinard.internships.schemas import InternshipResponse
 from pinard.problem_reports.schemas import ProblemReportResponse
+from pinard.requirements.schemas import RequirementProgress
 from pinard.schemas import ResponseModel
 from pinard.submissions.schemas import SubmissionResponse
 from pinard.templates.schemas import TemplateResponse
@@ -13,6 +14,7 @@ class Snapshot(ResponseModel):
     submissions: list[SubmissionResponse]
     templates: list[TemplateResponse]
     goals: list[GoalProgressResponse]
+    requirements: list[RequirementProgress]
     enrollments: list[EnrollmentResponse]
     internships: list[InternshipResponse]
     problem_reports: list[ProblemReportResponse]

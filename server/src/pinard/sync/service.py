@@ -10,6 +10,7 @@ from pinard.goals.schemas import GoalQuery
 from pinard.goals.service import list_goal_progress
 from pinard.internships.service import list_internships
 from pinard.problem_reports.service import list_own_problem_reports
+from pinard.requirements.totals import list_requirement_progress
 from pinard.submissions.queries import load_visible_submissions
 from pinard.sync.schemas import Snapshot
 from pinard.templates.service import list_template_versions
@@ -53,6 +54,7 @@ def build_snapshot(transaction: Transaction) -> Snapshot:
         submissions=load_visible_submissions(transaction),
         templates=list_template_versions(transaction),
         goals=list_goal_progress(transaction, GoalQuery(student_id=transaction.user.id)),
+        requirements=list_requirement_progress(transaction, transaction.user.id),
         enrollments=list_enrollments(transaction, EnrollmentQuery()),
         internships=list_internships(transaction),
         problem_reports=list_own_problem_reports(transaction),

@@ -38,6 +38,6 @@ def format_answer(field: FieldProperties, value: Any, language: Language) -> str
             return BOOLEAN_TEXT[language][value]
         case FieldProperties(type="choice" | "multi_choice"):
             labels = field.option_labels or {}
-            options = value if isinstance(value, list) else [value]
+            options: list[str] = value if isinstance(value, list) else [value]
             return ", ".join(labels.get(option, option) for option in options)
     return str(value)

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from pinard.database import Transaction
+from pinard.errors import ForbiddenError
+from pinard.users.models import User
+
+
+def require_head(transaction: Transaction) -> None:
+    if transaction.user.role != "head":
+        raise ForbiddenError(f"role={transaction.user.role} cannot use a route of role=head")
+
+
+def require_visible_student(transaction: Transaction, student_id: UUID) -> None:
+    if transaction.user.role == "student":
+        is_visible = student_id == transaction.user.id
+    else:
+        is_visible = transaction.get_row(User, student_id).role == "student"
+    if not is_visible:
+        raise ForbiddenError(f"users id={student_id} is missing or forbidden")

@@ -1,5 +1,6 @@
 """The shifts of the demo students, and the reviews that follow them."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from random import Random
 from typing import Any
@@ -7,73 +8,101 @@ from uuid import uuid4
 
 from dev.demo.answers import generate_answers
 from dev.demo.client import DemoClient
-from dev.demo.people import STUDENTS, DemoStudent
+from dev.demo.forms import DemoInternship
+from dev.demo.people import HEAD_EMAIL, STUDENTS, DemoStudent
 
-REJECTION_REASON = "Please check the values and add the missing detail."
+Upload = dict[str, Any]
 
-
-def upload_shift(
-    client: DemoClient, student: DemoStudent, internship_id: str, random: Random
-) -> list[dict[str, Any]]:
-    query = f"?internship_id={internship_id}"
-    (enrollment,) = client.call(student.email, "GET", f"/enrollments{query}")["items"]
-    templates = client.call(student.email, "GET", f"/templates{query}")["items"]
-    uploads = [
-        {
-            "id": str(uuid4()),
-            "enrollment_id": enrollment["id"],
-            "template_id": template["id"],
-            "template_version": template["version"],
-            "revision": 1,
-            "started_on": client.now.date().isoformat(),
-            "values": generate_answers(template["fields"], client.now.date(), random),
-        }
-        for template in random.choices(templates, k=student.forms_per_shift)
-    ]
-    results = client.call(student.email, "POST", "/submissions/batch", {"items": uploads})["items"]
-    if errors := [result["error"] for result in results if result["error"]]:
-        raise RuntimeError(f"demo uploads were refused: {errors}")
-    return uploads
+CORRECTED_KEY_BY_REASON = {
+    "Please check the birth weight.": "birth_weight",
+    "Please check the blood pressure against the ward record.": "systolic",
+    "The weight does not match the baby’s chart.": "baby_weight",
+    "Please check the gestation.": "gestation",
+    "Please check the woman’s age.": "age",
+}
 
 
-def reject_upload(client: DemoClient, student: DemoStudent, upload: dict[str, Any]) -> None:
-    body = {"decision": "reject", "revision": upload["revision"], "reason": REJECTION_REASON}
-    client.call(str(student.consultant_email), "POST", f"/submissions/{upload['id']}/review", body)
+@dataclass
+class InternshipSimulation:
+    client: DemoClient
+    internship: DemoInternship
+    internship_id: str
+    random: Random
 
-
-def resubmit_upload(client: DemoClient, student: DemoStudent, upload: dict[str, Any]) -> None:
-    upload["revision"] += 1
-    upload["values"]["note"] = "Checked against the ward record."
-    client.call(student.email, "POST", "/submissions/batch", {"items": [upload]})
-
-
-def approve_uploads(
-    client: DemoClient, student: DemoStudent, uploads: list[dict[str, Any]]
-) -> None:
-    items = [{"id": upload["id"], "revision": upload["revision"]} for upload in uploads]
-    client.call(str(student.consultant_email), "POST", "/reviews/batch", {"items": items})
-
-
-def simulate_internship(
-    client: DemoClient, internship_id: str, now: datetime, shift_ages: range
-) -> None:
-    """Add a shift per student for each age in days. Recent shifts are not all reviewed."""
-    random = Random(shift_ages.start)
-    for age in shift_ages:
+    def __post_init__(self) -> None:
+        query = f"?internship_id={self.internship_id}"
+        self.templates = self.client.call(HEAD_EMAIL, "GET", f"/templates{query}")["items"]
+        self.enrollment_id_by_email = {}
         for student in STUDENTS:
-            if age < student.idle_day_count:
-                continue
-            client.now = now - timedelta(days=age, minutes=random.randrange(240))
-            uploads = upload_shift(client, student, internship_id, random)
-            if student.consultant_email is None or age < 3:
-                continue
-            client.now += timedelta(hours=random.randrange(3, 40))
-            if age < 6 or random.random() < 0.3:
-                reject_upload(client, student, uploads[0])
-                client.now += timedelta(hours=5)
-                if age < 6 and student is STUDENTS[0]:
-                    uploads.pop(0)
-                else:
-                    resubmit_upload(client, student, uploads[0])
-            client.now += timedelta(hours=2)
-            approve_uploads(client, student, uploads[1:] if age < 11 else uploads)
+            (enrollment,) = self.client.call(student.email, "GET", f"/enrollments{query}")["items"]
+            self.enrollment_id_by_email[student.email] = enrollment["id"]
+
+    def send_uploads(self, student: DemoStudent, uploads: list[Upload]) -> None:
+        response = self.client.call(student.email, "POST", "/submissions/batch", {"items": uploads})
+        if errors := [result["error"] for result in response["items"] if result["error"]]:
+            raise RuntimeError(f"demo uploads were refused: {errors}")
+
+    def upload_shift(self, student: DemoStudent) -> list[Upload]:
+        """Upload the internship's most frequent form, followed by random ones."""
+        weights = [self.internship.weight_by_form_key[t["preset_key"]] for t in self.templates]
+        templates = [
+            self.templates[weights.index(max(weights))],
+            *self.random.choices(self.templates, weights, k=student.forms_per_shift - 1),
+        ]
+        day = self.client.now.date()
+        uploads = [
+            {
+                "id": str(uuid4()),
+                "enrollment_id": self.enrollment_id_by_email[student.email],
+                "template_id": template["id"],
+                "template_version": template["version"],
+                "revision": 1,
+                "started_on": day.isoformat(),
+                "values": generate_answers(template, day, self.random),
+            }
+            for template in templates
+        ]
+        self.send_uploads(student, uploads)
+        return uploads
+
+    def reject_upload(self, student: DemoStudent, upload: Upload) -> str:
+        """Return the key of the answer that the reason asks to correct."""
+        reason, key = next(
+            item for item in CORRECTED_KEY_BY_REASON.items() if item[1] in upload["values"]
+        )
+        body = {"decision": "reject", "revision": upload["revision"], "reason": reason}
+        path = f"/submissions/{upload['id']}/review"
+        self.client.call(str(student.consultant_email), "POST", path, body)
+        return key
+
+    def resubmit_upload(self, student: DemoStudent, upload: Upload, key: str) -> None:
+        upload["revision"] += 1
+        upload["values"][key] += 150 if key.endswith("weight") else 2
+        upload["values"]["note"] = "Checked against the ward record."
+        self.send_uploads(student, [upload])
+
+    def review_shift(self, student: DemoStudent, uploads: list[Upload], age_days: int) -> None:
+        """Leave the first form of a recent shift pending, or rejected for the first student."""
+        self.client.now += timedelta(hours=self.random.randrange(3, 40))
+        if age_days < 6 or self.random.random() < 0.3:
+            key = self.reject_upload(student, uploads[0])
+            self.client.now += timedelta(hours=5)
+            if age_days >= 6 or student is not STUDENTS[0]:
+                self.resubmit_upload(student, uploads[0], key)
+        self.client.now += timedelta(hours=2)
+        approved = uploads[1:] if age_days < 11 else uploads
+        items = [{"id": upload["id"], "revision": upload["revision"]} for upload in approved]
+        self.client.call(str(student.consultant_email), "POST", "/reviews/batch", {"items": items})
+
+    def simulate_shifts(self, now: datetime) -> None:
+        first_age = self.internship.start_age_days - 2
+        last_age = max(0, first_age - 66)
+        for age_days in range(first_age, last_age - 1, -self.internship.shift_interval_days):
+            for student in STUDENTS:
+                is_unsupervised = student.consultant_email is None
+                if age_days < student.idle_day_count or (is_unsupervised and age_days > 12):
+                    continue
+                self.client.now = now - timedelta(age_days, minutes=self.random.randrange(240))
+                uploads = self.upload_shift(student)
+                if not is_unsupervised and age_days >= 3:
+                    self.review_shift(student, uploads, age_days)

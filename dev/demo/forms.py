@@ -1,60 +1,51 @@
-"""The goals and templates of a demo internship."""
+"""The internships of the demo department, whose forms come from the starter pack."""
 
-from typing import Any
-
-from dev.demo.client import DemoClient
-from dev.demo.people import HEAD_EMAIL
+from dataclasses import dataclass
 
 
-def build_field(key: str, label: str, field_type: str, **properties: Any) -> dict[str, Any]:
-    return {"key": key, "label": label, "type": field_type, **properties}
+@dataclass(frozen=True)
+class DemoInternship:
+    code: str
+    course_title: str
+    site_name: str
+    unit: str
+    start_age_days: int
+    shift_interval_days: int
+    # How often each form of the starter pack is filled in.
+    weight_by_form_key: dict[str, int]
+    goal_targets: dict[str, int]
 
 
-def build_integer(key: str, label: str, low: int, high: int, **properties: Any) -> dict[str, Any]:
-    return build_field(key, label, "number", min=low, max=high, is_integer=True, **properties)
-
-
-def build_fields(section: str, *fields: dict[str, Any]) -> list[dict[str, Any]]:
-    parts = ["Observed", "Assisted", "Conducted"]
-    return [
-        build_field("date", "Date", "date", required=True, section="Visit"),
-        build_field("time", "Time", "time", show_in_list=True, section="Visit"),
-        build_field("part", "Your part", "choice", required=True, options=parts, section="Visit"),
-        *(field | {"section": section} for field in fields),
-        build_field("note", "Note", "note", section=section),
-    ]
-
-
-BIRTH_FIELDS = build_fields(
-    "Birth",
-    build_field(
-        "mode", "Mode", "choice", options=["Spontaneous", "Vacuum", "Forceps", "Caesarean"]
-    ),
-    build_field("episiotomy", "Episiotomy", "checkbox", required=True),
-    build_integer("birth_weight", "Birth weight", 250, 7000, unit="g", show_in_list=True),
-    build_integer("apgar_1", "Apgar at 1 min", 0, 10),
-    build_integer("apgar_5", "Apgar at 5 min", 0, 10),
+FINISHED_INTERNSHIP = DemoInternship(
+    code="EBE-301",
+    course_title="Community midwifery",
+    site_name="Meram Family Health Centre",
+    unit="Women’s clinic",
+    start_age_days=125,
+    shift_interval_days=14,
+    weight_by_form_key={"antenatal": 6, "gynaecology": 3, "family_planning": 2},
+    goal_targets={
+        "antenatal_examinations": 10,
+        "at_risk_care": 2,
+        "gynaecological_care": 4,
+        "family_planning": 3,
+    },
 )
-ANTENATAL_FIELDS = build_fields(
-    "Examination",
-    build_integer("gestation", "Gestation", 4, 45, unit="weeks", show_in_list=True),
-    build_field("topics", "Counselling", "multi_choice", options=["Nutrition", "Birth plan"]),
+RUNNING_INTERNSHIP = DemoInternship(
+    code="EBE-402",
+    course_title="Labour and birth",
+    site_name="City Hospital",
+    unit="Labour ward",
+    start_age_days=38,
+    shift_interval_days=4,
+    weight_by_form_key={"birth": 6, "labour": 2, "postnatal": 4, "newborn": 4},
+    goal_targets={
+        "labour_care": 8,
+        "births_conducted": 16,
+        "births_assisted": 4,
+        "at_risk_care": 8,
+        "postnatal_care": 16,
+        "healthy_newborns": 14,
+        "special_care_newborns": 3,
+    },
 )
-FORMS = [
-    ("Birth record", "heart", BIRTH_FIELDS, "Births conducted", 30, {"part": "Conducted"}),
-    ("Antenatal examination", "pulse", ANTENATAL_FIELDS, "Antenatal examinations", 50, {}),
-]
-
-
-def create_forms(client: DemoClient, internship_id: str) -> None:
-    for title, icon, fields, goal_title, target_count, conditions in FORMS:
-        goal_body = {"internship_id": internship_id, "title": goal_title}
-        goal = client.call(HEAD_EMAIL, "POST", "/goals", goal_body | {"target_count": target_count})
-        template = {
-            "internship_id": internship_id,
-            "title": title,
-            "icon": icon,
-            "fields": fields,
-            "goal_rules": [{"goal_id": goal["id"], "conditions": conditions}],
-        }
-        client.call(HEAD_EMAIL, "POST", "/templates", template)

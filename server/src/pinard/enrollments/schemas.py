@@ -1,9 +1,11 @@
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
-from pinard.schemas import ResponseModel, UpdateModel
+from pinard.schemas import RequestModel, ResponseModel, UpdateModel
+
+MAX_ASSIGNMENT_COUNT = 2000
 
 EnrollmentStatus = Literal["active", "completed", "withdrawn"]
 
@@ -26,3 +28,17 @@ class EnrollmentResponse(ResponseModel):
     consultant_id: UUID | None
     consultant_name: str | None
     status: EnrollmentStatus
+
+
+class AssignmentRequest(RequestModel):
+    enrollment_ids: Annotated[set[UUID], Field(min_length=1, max_length=MAX_ASSIGNMENT_COUNT)]
+    consultant_id: UUID | None
+
+
+class TransferRequest(RequestModel):
+    from_consultant_id: UUID
+    to_consultant_id: UUID
+
+
+class AssignmentResponse(ResponseModel):
+    changed_count: int

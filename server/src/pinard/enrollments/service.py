@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from pinard.audit.recording import update_audited_row
+from pinard.audit.recording import record_events, update_audited_row
 from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
 from pinard.enrollments.schemas import EnrollmentQuery, EnrollmentResponse, EnrollmentUpdate
@@ -34,7 +34,12 @@ def update_enrollment(
     enrollment = transaction.get_row(Enrollment, enrollment_id, lock=True)
     if request.consultant_id:
         require_active_reviewer(transaction, request.consultant_id)
-    update_audited_row(transaction, "enrollment", enrollment, request.get_changes("consultant_id"))
+    changes = request.get_changes("consultant_id")
+    status = changes.pop("status", enrollment.status)
+    update_audited_row(transaction, "enrollment", enrollment, changes)
+    if transaction.update_row(enrollment, {"status": status}):
+        action = "reactivated" if status == "active" else status
+        record_events(transaction, "enrollment", [enrollment.id], action)
     query = EnrollmentQuery(
         student_id=enrollment.student_id, internship_id=enrollment.internship_id
     )

@@ -3,8 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from pinard.dependencies import CallerDependency
-from pinard.internships import service
-from pinard.internships.schemas import InternshipCreate, InternshipResponse, InternshipUpdate
+from pinard.internships import lifecycle, service
+from pinard.internships.schemas import (
+    InternshipClose,
+    InternshipCreate,
+    InternshipResponse,
+    InternshipUpdate,
+)
 from pinard.schemas import Page
 
 router = APIRouter(prefix="/internships", tags=["internships"])
@@ -28,3 +33,20 @@ def update_internship(
 ) -> InternshipResponse:
     with caller.begin() as transaction:
         return service.update_internship(transaction, internship_id, body)
+
+
+@router.post("/{internship_id}/copy")
+def copy_internship(
+    internship_id: UUID, body: InternshipCreate, caller: CallerDependency
+) -> InternshipResponse:
+    """Create an internship with the active goals, templates and rules of this one."""
+    with caller.begin() as transaction:
+        return lifecycle.copy_internship(transaction, internship_id, body)
+
+
+@router.post("/{internship_id}/close")
+def close_internship(
+    internship_id: UUID, body: InternshipClose, caller: CallerDependency
+) -> InternshipResponse:
+    with caller.begin() as transaction:
+        return lifecycle.close_internship(transaction, internship_id, body)

@@ -25,6 +25,10 @@ class InternshipUpdate(UpdateModel):
     active: bool | None = None
 
 
+class InternshipClose(RequestModel):
+    late_upload_until: CalendarDate | None = None
+
+
 class InternshipResponse(ResponseModel):
     id: UUID
     course_id: UUID

@@ -1,3 +1,4 @@
+from dataclasses import dataclass, field
 from typing import Annotated, Literal
 
 from pydantic import Field
@@ -21,6 +22,9 @@ RowErrorCode = Literal[
     "student_deactivated",
     "student_number_taken",
     "student_number_mismatch",
+    "damaged_student_number",
+    "damaged_full_name",
+    "extra_cells",
 ]
 
 
@@ -33,6 +37,15 @@ class RosterRow(RequestModel):
     internship_code: str
     consultant_email: str | None = None
     graduation_year: int | str | None = None
+
+
+@dataclass(frozen=True)
+class Roster:
+    """The rows of a request or a file, with the errors that reading the file has found."""
+
+    row_by_line_number: dict[int, RosterRow]
+    error_code_by_line_number: dict[int, RowErrorCode] = field(default_factory=dict)
+    ignored_columns: list[str] = field(default_factory=list)
 
 
 class RosterRequest(RequestModel):
@@ -53,3 +66,6 @@ class RosterRowResult(ResponseModel):
 
 class RosterResponse(ResponseModel):
     rows: list[RosterRowResult]
+    ignored_columns: list[str] = Field(
+        default_factory=list, description="The headers of a file that name no known column."
+    )

@@ -1,12 +1,10 @@
-from collections.abc import Mapping
-
 from sqlalchemy import func, insert, select
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
 from pinard.roster.planning import RosterPlan, RowError, ValidRow, start_plan, validate_row
-from pinard.roster.schemas import RosterResponse, RosterRow, RosterRowResult
+from pinard.roster.schemas import Roster, RosterResponse, RosterRowResult
 
 
 def apply_plan(transaction: Transaction, plan: RosterPlan) -> None:
@@ -26,18 +24,18 @@ def apply_plan(transaction: Transaction, plan: RosterPlan) -> None:
     record_events(transaction, "enrollment", [row["id"] for row in plan.new_enrollments], "created")
 
 
-def enrol_students(
-    transaction: Transaction, row_by_line_number: Mapping[int, RosterRow], *, dry_run: bool
-) -> RosterResponse:
+def enrol_students(transaction: Transaction, roster: Roster, *, dry_run: bool) -> RosterResponse:
     """Import the valid rows and skip the others. With `dry_run`, only report the results."""
     transaction.session.execute(select(func.lock_key(f"roster:{transaction.user.department_id}")))
     valid_rows: dict[int, ValidRow] = {}
-    errors: dict[int, RowError] = {}
-    for line_number, row in row_by_line_number.items():
+    error_codes = dict(roster.error_code_by_line_number)
+    for line_number, row in roster.row_by_line_number.items():
+        if line_number in error_codes:
+            continue
         try:
             valid_rows[line_number] = validate_row(row)
         except RowError as error:
-            errors[line_number] = error
+            error_codes[line_number] = error.code
 
     plan = start_plan(transaction, [row.email for row in valid_rows.values()])
     statuses = {}
@@ -45,7 +43,7 @@ def enrol_students(
         try:
             statuses[line_number] = plan.add_row(valid_row)
         except RowError as error:
-            errors[line_number] = error
+            error_codes[line_number] = error.code
     if not dry_run:
         apply_plan(transaction, plan)
 
@@ -56,9 +54,9 @@ def enrol_students(
                 "row_number": row_number,
                 "line_number": line_number,
                 "status": statuses.get(line_number, "error"),
-                "error_code": errors[line_number].code if line_number in errors else None,
+                "error_code": error_codes.get(line_number),
             }
         )
-        for row_number, (line_number, row) in enumerate(row_by_line_number.items(), start=1)
+        for row_number, (line_number, row) in enumerate(roster.row_by_line_number.items(), start=1)
     ]
-    return RosterResponse(rows=results)
+    return RosterResponse(rows=results, ignored_columns=roster.ignored_columns)

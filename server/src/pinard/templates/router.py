@@ -4,8 +4,14 @@ from fastapi import APIRouter
 
 from pinard.dependencies import CallerDependency
 from pinard.schemas import Page
-from pinard.templates import service
-from pinard.templates.schemas import TemplateResponse, TemplateUpdate, TemplateWrite
+from pinard.templates import rule_preview, service
+from pinard.templates.schemas import (
+    GoalCountChange,
+    RulePreviewRequest,
+    TemplateResponse,
+    TemplateUpdate,
+    TemplateWrite,
+)
 
 router = APIRouter(prefix="/templates", tags=["templates"])
 
@@ -44,3 +50,12 @@ def update_template(
 ) -> TemplateResponse:
     with caller.begin() as transaction:
         return service.update_template(transaction, template_id, body)
+
+
+@router.post("/{template_id}/rule-preview")
+def preview_rules(
+    template_id: UUID, body: RulePreviewRequest, caller: CallerDependency
+) -> Page[GoalCountChange]:
+    """List the goals whose counts `goal_rules` would change."""
+    with caller.begin() as transaction:
+        return Page(items=rule_preview.preview_rules(transaction, template_id, body))

@@ -31,6 +31,24 @@ class TemplateWrite(RequestModel):
     )
 
 
+class RulePreviewRequest(RequestModel):
+    goal_rules: Annotated[list[GoalRuleDefinition], Field(max_length=100)]
+
+
+class GoalCountChange(ResponseModel):
+    """The submissions of one template that count toward a goal, before and after a change."""
+
+    goal_id: UUID
+    title: str
+    approved_count_before: int
+    approved_count_after: int
+    pending_count_before: int
+    pending_count_after: int
+    student_count: int = Field(
+        description="Students with a submission that starts or stops counting."
+    )
+
+
 class TemplateUpdate(UpdateModel):
     active: bool | None = None
 

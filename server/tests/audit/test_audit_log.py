@@ -1,0 +1,39 @@
+from datetime import timedelta
+
+
+def list_events(department, **query):
+    return department.head.list_items("/audit-events", **query)
+
+
+def test_event_names_the_actor_the_form_and_the_student(department):
+    department.approve(department.submit())
+    (event,) = list_events(department, actor_id=department.consultant.id)
+    names = [event[key] for key in ("actor_name", "action", "entity_name", "student_name")]
+    assert names == ["Ayse", "approved", "Birth record", "Elif"]
+
+
+def test_entity_filter(department):
+    events = list_events(department, entity="internship")
+    assert [event["entity_name"] for event in events] == ["EBE-402"]
+
+
+def test_withdrawal_has_its_own_action(department):
+    path = f"/enrollments/{department.student.enrollment_id}"
+    department.head.patch(path, {"status": "withdrawn"})
+    (event,) = list_events(department, action="withdrawn")
+    assert (event["student_name"], event["entity_name"]) == ("Elif", "EBE-402")
+
+
+def test_date_filter_uses_the_date_of_the_department(department, clock):
+    clock.now = clock.now.replace(month=3, day=20, hour=22)
+    department.create_goal("Night goal", 5)
+    clock.now += timedelta(days=1)
+    department.create_goal("Later goal", 5)
+    events = list_events(department, from_date="2027-03-21", to_date="2027-03-21")
+    assert [event["entity_name"] for event in events] == ["Night goal"]
+
+
+def test_pages_hold_every_event_once(department):
+    first_page = department.head.get("/audit-events", limit=3)
+    remaining_events = list_events(department, cursor=first_page["next_cursor"])
+    assert first_page["items"] + remaining_events == list_events(department)

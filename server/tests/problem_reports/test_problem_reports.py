@@ -73,7 +73,6 @@ def test_line_breaks_count_as_one_character(department):
         (lambda: b"<svg/>", "invalid_image"),
         (lambda: encode_image((900, 900))[:-2000], "invalid_image"),
         (lambda: encode_image((8000, 6000), "PNG", "1"), "image_too_large"),
-        (lambda: bytes(11 * 2**20), "too_large"),
     ],
 )
 def test_unusable_screenshot_is_refused(department, build_screenshot, expected_code):
@@ -83,3 +82,9 @@ def test_unusable_screenshot_is_refused(department, build_screenshot, expected_c
 @pytest.mark.parametrize("text", [" ", "a" * 2001], ids=["blank", "too_long"])
 def test_invalid_text_returns_422(department, text):
     assert send_report(department.student, text=text).status_code == 422
+
+
+@pytest.mark.parametrize(("megabytes", "expected_status"), [(9, 200), (11, 413)])
+def test_screenshot_limit_is_10_megabytes(department, megabytes, expected_status):
+    screenshot = encode_image() + bytes(megabytes * 2**20)
+    assert send_report(department.student, screenshot).status_code == expected_status

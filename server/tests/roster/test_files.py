@@ -160,7 +160,6 @@ REFUSED_FILES = {
     "binary": (bytes(range(256)) * 8 + b"a", "roster_unreadable"),
     "other_archive": (encode_archive("content.xml", "<a/>"), "roster_unreadable"),
     "zip_bomb": (encode_archive("xl/a.xml", bytes(11 * 2**20)), "roster_workbook_too_large"),
-    "3_megabytes": (bytes(3 * 2**20), "too_large"),
 }
 
 
@@ -168,3 +167,15 @@ REFUSED_FILES = {
 def test_unusable_file_is_refused_with_its_cause(department, name):
     data, expected_code = REFUSED_FILES[name]
     assert upload(department, data)["code"] == expected_code
+
+
+def test_file_over_2_megabytes_returns_413(department):
+    response = department.head.request("POST", "/enrol/csv", files={"file": bytes(3 * 2**20)})
+    assert response.status_code == 413
+
+
+@pytest.mark.parametrize("language", ["en", "tr"])
+def test_sample_file_imports(department, language):
+    sample = department.head.request("GET", "/enrol/sample", headers={"Accept-Language": language})
+    preview = upload(department, sample.content)
+    assert (preview["rows"][0]["status"], preview["ignored_columns"]) == ("created", [])

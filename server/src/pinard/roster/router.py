@@ -1,8 +1,11 @@
 from fastapi import APIRouter, UploadFile
+from fastapi.responses import StreamingResponse
 
-from pinard.dependencies import CallerDependency
+from pinard.dependencies import CallerDependency, LanguageDependency
+from pinard.exports.csv_export import CSV_RESPONSES, build_csv_response
 from pinard.roster import service
 from pinard.roster.parsing import parse_roster
+from pinard.roster.sample import SAMPLE_HEADER_BY_LANGUAGE, build_sample_row
 from pinard.roster.schemas import Roster, RosterRequest, RosterResponse
 from pinard.users.roles import require_role
 
@@ -26,3 +29,11 @@ def enrol_from_file(
     with caller.begin() as transaction:
         require_role(transaction, "head")
         return service.enrol_students(transaction, parse_roster(file.file.read()), dry_run=dry_run)
+
+
+@router.get("/sample", response_class=StreamingResponse, responses=CSV_RESPONSES)
+def get_sample_roster(caller: CallerDependency, language: LanguageDependency) -> StreamingResponse:
+    with caller.begin() as transaction:
+        require_role(transaction, "head")
+        rows = [build_sample_row(transaction)]
+    return build_csv_response("roster", SAMPLE_HEADER_BY_LANGUAGE[language], rows, language)

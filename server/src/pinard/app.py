@@ -1,5 +1,6 @@
 """The FastAPI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -13,6 +14,7 @@ from pinard.database import create_request_engine
 from pinard.dependencies import Resources
 from pinard.error_handlers import register_error_handlers
 from pinard.errors import ErrorResponse
+from pinard.events.hub import EventHub
 from pinard.mail import Mailer
 from pinard.middleware.body_limit import BodyLimitMiddleware
 from pinard.middleware.headers import ResponseHeadersMiddleware
@@ -22,8 +24,11 @@ from pinard.settings import Settings
 
 
 @asynccontextmanager
-async def dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    listener = asyncio.create_task(app.state.event_hub.listen())
     yield
+    listener.cancel()
+    await asyncio.wait([listener])
     app.state.resources.engine.dispose()
 
 
@@ -33,7 +38,7 @@ def create_api() -> FastAPI:
         title="Pinard",
         version=version("pinard"),
         openapi_url=None,
-        lifespan=dispose_engine_on_shutdown,
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
@@ -47,6 +52,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     app = create_api()
     engine = create_request_engine(settings.database_url)
     app.state.resources = Resources(settings, engine, mailer, clock)
+    app.state.event_hub = EventHub(settings.database_url)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)

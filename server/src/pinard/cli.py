@@ -1,6 +1,7 @@
 """The `pinard` command."""
 
 import argparse
+import asyncio
 import json
 import sys
 
@@ -12,6 +13,7 @@ from sqlalchemy.exc import OperationalError
 from pinard.app import create_api, create_app
 from pinard.clock import get_system_time
 from pinard.departments.service import DepartmentCreate, create_department
+from pinard.digests.service import send_digests
 from pinard.errors import ApiError
 from pinard.log_format import LOG_CONFIG
 from pinard.mail import SmtpMailer
@@ -60,6 +62,15 @@ def run_serve(arguments: argparse.Namespace) -> None:
     )
 
 
+def run_send_digests(_: argparse.Namespace) -> None:
+    settings = Settings()
+    require_current_schema(settings.database_url)
+    outcome = asyncio.run(send_digests(settings, SmtpMailer(settings), get_system_time()))
+    print(f"Digests sent: {outcome.sent_count}.")
+    if outcome.failed_count:
+        sys.exit(f"pinard: SMTP delivery failed with failed_count={outcome.failed_count}")
+
+
 def run_openapi(_: argparse.Namespace) -> None:
     print(json.dumps(create_api().openapi(), indent=2, ensure_ascii=False))
 
@@ -84,6 +95,9 @@ def build_parser() -> argparse.ArgumentParser:
     serve.add_argument("--port", type=int, default=8000)
     serve.add_argument("--workers", type=int, default=1)
     serve.set_defaults(run=run_serve)
+
+    digests = commands.add_parser("send-digests", help="mail the daily summaries; run from cron")
+    digests.set_defaults(run=run_send_digests)
 
     openapi = commands.add_parser("openapi", help="print the OpenAPI document")
     openapi.set_defaults(run=run_openapi)

@@ -1,11 +1,12 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from pinard.dependencies import CallerDependency
-from pinard.reviews import service
-from pinard.reviews.schemas import RevertRequest, ReviewBatchRequest, ReviewRequest
-from pinard.submissions.schemas import BatchResponse, SubmissionResponse
+from pinard.reviews import queue, service
+from pinard.reviews.schemas import QueueSummary, RevertRequest, ReviewBatchRequest, ReviewRequest
+from pinard.submissions.schemas import BatchResponse, SubmissionResponse, SubmissionScope
 
 router = APIRouter(tags=["reviews"])
 
@@ -24,6 +25,14 @@ def revert_submission(
 ) -> SubmissionResponse:
     with caller.begin() as transaction:
         return service.revert_submission(transaction, submission_id, body.reason)
+
+
+@router.get("/reviews/summary")
+def summarize_queue(
+    scope: Annotated[SubmissionScope, Query()], caller: CallerDependency
+) -> QueueSummary:
+    with caller.begin() as transaction:
+        return queue.summarize_queue(transaction, scope)
 
 
 @router.post("/reviews/batch")

@@ -1,9 +1,10 @@
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
-from pinard.schemas import MAX_BATCH_SIZE, Reason, RequestModel, Revision
+from pinard.schemas import MAX_BATCH_SIZE, Reason, RequestModel, ResponseModel, Revision
 
 
 class ReviewRequest(RequestModel):
@@ -23,3 +24,14 @@ class ReviewBatchRequest(RequestModel):
 
 class RevertRequest(RequestModel):
     reason: Reason
+
+
+class QueueSummary(ResponseModel):
+    """The pending submissions, and how many of them each `filter` selects."""
+
+    pending_count: int
+    overdue_count: int
+    resubmitted_count: int
+    late_count: int
+    unassigned_count: int
+    oldest_submitted_at: datetime | None

@@ -13,6 +13,7 @@ from pinard.goals.service import list_goal_progress
 from pinard.internships.models import Internship
 from pinard.pagination import fetch_page
 from pinard.schemas import Page
+from pinard.submissions.filters import build_filter_conditions, build_scope_conditions
 from pinard.submissions.models import Submission, SubmissionRevision
 from pinard.submissions.schemas import (
     SubmissionBase,
@@ -69,10 +70,11 @@ def build_forbidden_error(submission_id: UUID) -> ForbiddenError:
 
 
 def list_submissions(transaction: Transaction, query: SubmissionQuery) -> Page[SubmissionSummary]:
-    filters = query.model_dump(exclude={"cursor", "limit"}, exclude_none=True)
-    statement = SELECT_SUMMARIES.where(
-        *(Submission.__table__.c[name] == value for name, value in filters.items())
-    )
+    statement = SELECT_SUMMARIES.where(*build_scope_conditions(query))
+    if query.status:
+        statement = statement.where(Submission.status == query.status)
+    if query.filter:
+        statement = statement.where(build_filter_conditions(transaction)[query.filter])
     rows, next_cursor = fetch_page(
         transaction.session,
         statement,

@@ -2,16 +2,17 @@ from datetime import date, datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 
 from pinard.errors import ApiError, ErrorResponse
 from pinard.goals.schemas import GoalProgressResponse
 from pinard.pagination import PageQuery
-from pinard.schemas import MAX_BATCH_SIZE, RequestModel, ResponseModel, Revision
+from pinard.schemas import MAX_BATCH_SIZE, RequestModel, ResponseModel, Revision, Text
 from pinard.templates.fields import FieldDefinition
 from pinard.templates.schemas import TemplateIcon
 
 SubmissionStatus = Literal["pending", "approved", "rejected"]
+SubmissionFilter = Literal["overdue", "resubmitted", "late", "unassigned"]
 
 
 class SubmissionWrite(RequestModel):
@@ -31,11 +32,18 @@ class UploadBatchRequest(RequestModel):
     items: Annotated[list[SubmissionUpload], Field(max_length=MAX_BATCH_SIZE)]
 
 
-class SubmissionQuery(PageQuery):
-    status: SubmissionStatus | None = None
+class SubmissionScope(BaseModel):
+    search: Annotated[Text, Field(max_length=100)] = ""
+    internship_id: UUID | None = None
+    consultant_id: UUID | None = None
     student_id: UUID | None = None
     enrollment_id: UUID | None = None
     template_id: UUID | None = None
+
+
+class SubmissionQuery(SubmissionScope, PageQuery):
+    status: SubmissionStatus | None = None
+    filter: SubmissionFilter | None = None
 
 
 class HistoryEntry(ResponseModel):

@@ -16,9 +16,11 @@ import { PlatformRoot } from '@/platform/PlatformRoot';
 import { createServices } from '@/providers/createServices';
 import type { AppDependencies } from '@/providers/dependencies';
 import { ServicesContext, type Services } from '@/providers/servicesContext';
+import { useIsWideLayout } from '@/theme';
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
   const [translator] = useState(createTranslator);
+  const isWide = useIsWideLayout();
   const [services, setServices] = useState<Services | null>(null);
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
@@ -45,7 +47,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
         <SafeAreaProvider>
           <PlatformRoot>
             <UiProvider>
-              <StatusBar style="light" />
+              <StatusBar style={isWide ? 'auto' : 'light'} />
               <CrashBoundary>
                 <SessionGate />
               </CrashBoundary>

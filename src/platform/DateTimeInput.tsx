@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -33,6 +33,18 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
     onChange(confirmedValue);
   }
 
+  // Android resets its open dialog whenever a callback changes, so these two are stable.
+  const close = useCallback(() => setPickerValue(null), []);
+  const onPick = useRef<(value: string) => void>(setPickerValue);
+  useEffect(() => {
+    if (Platform.OS === 'android') onPick.current = confirm;
+  });
+  const handleValueChange = useCallback(
+    (_: unknown, date: Date) =>
+      onPick.current(mode === 'date' ? toCalendarDate(date) : lightFormat(date, 'HH:mm')),
+    [mode],
+  );
+
   const picker = pickerValue !== null && (
     <DateTimePicker
       mode={mode}
@@ -43,11 +55,8 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
         mode === 'date' ? parseCalendarDate(pickerValue) : parseISO(`2000-01-01T${pickerValue}`)
       }
       maximumDate={maxDate ? parseISO(`${maxDate}T23:59`) : undefined}
-      onDismiss={() => setPickerValue(null)}
-      onValueChange={(_, date) => {
-        const pickedValue = mode === 'date' ? toCalendarDate(date) : lightFormat(date, 'HH:mm');
-        (Platform.OS === 'ios' ? setPickerValue : confirm)(pickedValue);
-      }}
+      onDismiss={close}
+      onValueChange={handleValueChange}
     />
   );
 
@@ -62,11 +71,7 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
         onClear={value === null ? undefined : () => onChange(null)}
       />
       {Platform.OS === 'ios' && picker ? (
-        <WheelSheet
-          title={label}
-          onClose={() => setPickerValue(null)}
-          onConfirm={() => confirm(pickerValue)}
-        >
+        <WheelSheet title={label} onClose={close} onConfirm={() => confirm(pickerValue)}>
           {picker}
         </WheelSheet>
       ) : (

@@ -5,7 +5,7 @@ from datetime import date, datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Engine, NullPool, create_engine
+from sqlalchemy import Engine, NullPool, create_engine, text
 from sqlalchemy.orm import Session
 
 from pinard.errors import ForbiddenError
@@ -15,6 +15,7 @@ from pinard.schemas import Language, Role
 RowType = TypeVar("RowType", bound=DepartmentRow)
 
 CONNECT_TIMEOUT_SECONDS = 5
+LOCK_KEY = text("SELECT lock_key(:key)")
 
 import_all_models()
 
@@ -75,6 +76,10 @@ class Transaction:
     def today(self) -> date:
         """The date in the department's time zone."""
         return self.user.today
+
+    def lock(self, key: str) -> None:
+        """Hold an exclusive lock on `key` until the transaction ends."""
+        self.session.execute(LOCK_KEY, {"key": key})
 
     def get_row(self, model: type[RowType], row_id: UUID, *, lock: bool = False) -> RowType:
         """Return the row, or raise `ForbiddenError`. `lock` requires permission to update it."""

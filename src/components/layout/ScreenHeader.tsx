@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -83,8 +84,9 @@ export function PhoneHeader(props: ScreenHeaderProps): ReactElement {
 
 export function WideHeader({ title, subtitle, isTab, actions }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <Row style={styles.wideHeader}>
+    <Row style={[styles.wideHeader, { marginTop: insets.top }]}>
       {!isTab && <BackButton />}
       <Column gap="none" shouldFill>
         <Text variant="title" role="heading">

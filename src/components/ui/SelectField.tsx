@@ -69,5 +69,10 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
 
 const styles = StyleSheet.create({
   // Android's screen reader skips a view whose opacity is exactly 0.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

@@ -7,12 +7,13 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import select
+from sqlalchemy import Row, any_, bindparam, func, select
 
 from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
 from pinard.errors import ForbiddenError, InvalidInputError
 from pinard.internships.models import Internship
+from pinard.submissions.models import Submission
 from pinard.submissions.schemas import SubmissionUpload
 from pinard.templates.fields import FieldDefinition
 from pinard.templates.models import Template, TemplateVersion
@@ -32,34 +33,36 @@ class UploadTarget:
 
 TargetKey = tuple[UUID, UUID, int]
 TARGET_ADAPTER = TypeAdapter(UploadTarget)
+SELECT_TARGETS = (
+    select(
+        Enrollment.id.label("enrollment_id"),
+        Enrollment.status.label("enrollment_status"),
+        Internship.start_date,
+        Internship.end_date,
+        Internship.late_upload_until,
+        TemplateVersion.template_id,
+        TemplateVersion.version.label("template_version"),
+        TemplateVersion.fields,
+    )
+    .join(Internship, Internship.id == Enrollment.internship_id)
+    .join(Template, Template.internship_id == Internship.id)
+    .join(TemplateVersion, TemplateVersion.template_id == Template.id)
+    .where(
+        Enrollment.student_id == func.get_user_id(),
+        Template.id == any_(bindparam("template_ids")),
+    )
+)
 
 
-def get_target_key(upload: Any) -> TargetKey:
+def get_target_key(upload: SubmissionUpload | Submission | Row[*tuple[Any, ...]]) -> TargetKey:
     return upload.enrollment_id, upload.template_id, upload.template_version
 
 
 def load_targets(
     transaction: Transaction, uploads: Sequence[SubmissionUpload]
 ) -> dict[TargetKey, UploadTarget]:
-    rows = transaction.session.execute(
-        select(
-            Enrollment.id.label("enrollment_id"),
-            Enrollment.status.label("enrollment_status"),
-            Internship.start_date,
-            Internship.end_date,
-            Internship.late_upload_until,
-            TemplateVersion.template_id,
-            TemplateVersion.version.label("template_version"),
-            TemplateVersion.fields,
-        )
-        .join(Internship, Internship.id == Enrollment.internship_id)
-        .join(Template, Template.internship_id == Internship.id)
-        .join(TemplateVersion, TemplateVersion.template_id == Template.id)
-        .where(
-            Enrollment.student_id == transaction.user.id,
-            Template.id.in_({upload.template_id for upload in uploads}),
-        )
-    )
+    template_ids = list({upload.template_id for upload in uploads})
+    rows = transaction.session.connection().execute(SELECT_TARGETS, {"template_ids": template_ids})
     return {get_target_key(row): TARGET_ADAPTER.validate_python(row._asdict()) for row in rows}
 
 

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import func, select, text
+from sqlalchemy import select, text
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
@@ -25,6 +25,7 @@ from pinard.submissions.queries import build_forbidden_error, load_submissions
 from pinard.submissions.schemas import BatchResult, SubmissionUpload
 from pinard.templates.values import keep_answers
 
+IS_ANY_STORED = text("SELECT EXISTS (SELECT FROM submissions WHERE id = ANY(CAST(:ids AS uuid[])))")
 # `DO NOTHING` skips an id that belongs to another user; that item is then reported as 403.
 INSERT_SUBMISSIONS = text(
     """
@@ -60,9 +61,9 @@ def lock_stored_submissions(
     transaction: Transaction, submission_ids: Sequence[UUID]
 ) -> dict[UUID, StoredSubmission]:
     session = transaction.session
-    is_requested = Submission.id.in_(submission_ids)
-    if session.scalar(select(Submission.id).where(is_requested).limit(1)) is None:
+    if not session.scalar(IS_ANY_STORED, {"ids": submission_ids}):
         return {}
+    is_requested = Submission.id.in_(submission_ids)
     # The row policy hides approved rows from FOR UPDATE, so a second query reads all of them.
     session.execute(
         select(Submission.id)
@@ -129,7 +130,7 @@ def upload_submissions(
     if transaction.user.role != "student":
         raise ForbiddenError(f"role={transaction.user.role} cannot upload submissions")
     # Serialises the uploads of one student, who may use two devices at once.
-    transaction.session.execute(select(func.lock_key(str(transaction.user.id))))
+    transaction.lock(str(transaction.user.id))
     submission_ids = [upload.id for upload in uploads]
     stored_by_id = lock_stored_submissions(transaction, submission_ids)
     targets = load_targets(transaction, uploads)

@@ -48,7 +48,8 @@ SELECT s.id, s.enrollment_id, s.student_id, s.template_id, s.template_version, s
             ) AS revisions
             UNION ALL
             SELECT action, reviewed_at, revision, r.id, reviewer_id,
-                (SELECT full_name FROM users WHERE id = reviewer_id), comment
+                -- Uncorrelated, so the names are read once per statement.
+                (SELECT jsonb_object_agg(id, full_name) FROM users) ->> reviewer_id::text, comment
             FROM reviews AS r
             WHERE submission_id = s.id
         ) AS entry

@@ -1,5 +1,6 @@
 export const goals = {
   title: 'Goals',
+  internship: 'This internship',
   met: 'Met',
   awaitingApproval: 'Awaiting approval',
   pace_one: '{{count}} a week to finish',

@@ -1,5 +1,6 @@
 export const goals = {
   title: 'Hedefler',
+  internship: 'Bu staj',
   met: 'Tamamlandı',
   awaitingApproval: 'Onay bekliyor',
   pace_one: 'Bitirmek için haftada {{count}}',

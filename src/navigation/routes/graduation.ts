@@ -1,3 +1,37 @@
+import { loadScreen } from '../loadScreen';
 import type { RouteDefinition } from '../types';
 
-export const routes: RouteDefinition[] = [];
+declare module '../types' {
+  interface StackParams {
+    Requirements: undefined;
+    GraduationReport: undefined;
+    StarterPack: { internshipId: string };
+  }
+}
+
+const importScreens = (): Promise<typeof import('@/features/graduation/screens')> =>
+  import('@/features/graduation/screens');
+
+export const routes: RouteDefinition[] = [
+  {
+    name: 'Requirements',
+    path: 'requirements',
+    roles: ['head'],
+    component: loadScreen(importScreens, 'RequirementsScreen'),
+  },
+  {
+    name: 'GraduationReport',
+    path: 'graduation',
+    roles: ['head'],
+    component: loadScreen(importScreens, 'GraduationReportScreen'),
+  },
+  {
+    name: 'StarterPack',
+    path: 'starter-pack/:internshipId',
+    roles: ['head'],
+    component: loadScreen(
+      () => import('@/features/presets/screens/StarterPackScreen'),
+      'StarterPackScreen',
+    ),
+  },
+];

@@ -105,7 +105,7 @@ class LogbookDocument:
             ]
             for index, item in enumerate(requirements, 1)
         ]
-        yield build_table(header, rows, [5, 38, 10, 10, 10, 9, 20], number_columns=range(2, 6))
+        yield build_table(header, rows, [5, 37, 11, 11.5, 10, 10, 20], number_columns=range(2, 6))
         yield Spacer(0, 5)
         mandatory = [item for item in requirements if item.is_mandatory]
         met_count = sum(item.is_met for item in mandatory)
@@ -126,7 +126,7 @@ class LogbookDocument:
         if rows:
             yield from self.build_heading(self.labels["prior_credit"])
             header = self.list_labels("requirement", "count", "note", "recorded_on")
-            yield build_table(header, rows, [36, 7, 44, 13], number_columns=[1])
+            yield build_table(header, rows, [36, 8, 43, 13], number_columns=[1])
 
     def format_period(self, internship: InternshipRecord) -> str:
         dates = (internship.start_date, internship.end_date)
@@ -144,7 +144,7 @@ class LogbookDocument:
             ]
             for item in self.record.internships
         ]
-        yield build_table(header, rows, [10, 20, 22, 23, 15, 10], number_columns=[5])
+        yield build_table(header, rows, [10, 19, 22, 23, 15, 11.5], number_columns=[5])
 
     def describe_form(self, form: ApprovedForm) -> str:
         details = []

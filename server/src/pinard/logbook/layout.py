@@ -38,6 +38,7 @@ MARGIN = 18 * mm
 FOOTER_BASELINE = 11 * mm
 CONTENT_WIDTH = A4[0] - 2 * MARGIN
 CELL_PADDING = 4
+NUMBER_PADDING = 9
 PAGE_COUNT_FORM = "page_count"
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9, leading=13, textColor=TEXT_COLOR)
@@ -93,6 +94,10 @@ def build_table(
             ("RIGHTPADDING", first, last, CELL_PADDING),
             ("BACKGROUND", first, (-1, 0), HEADER_FILL_COLOR),
             ("LINEBELOW", first, last, 0.3, RULE_COLOR),
+            *(
+                ("RIGHTPADDING", (index, 0), (index, -1), NUMBER_PADDING)
+                for index in number_columns
+            ),
             *(("ALIGN", (index, 0), (index, -1), "RIGHT") for index in number_columns),
         ],
     )

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { GoalProgress } from '@/api/types';
 import { Pill } from '@/components/ui/Pill';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
-import { spacing } from '@/theme';
+
+import { CountProgressRow } from './CountProgressRow';
 
 function PacePill({ goal }: { goal: GoalProgress }): ReactElement | null {
   const { t } = useTranslation();
@@ -27,31 +24,18 @@ function PacePill({ goal }: { goal: GoalProgress }): ReactElement | null {
 
 export function GoalProgressRow({ goal }: { goal: GoalProgress }): ReactElement {
   const { t } = useTranslation();
-  const { approved_count: count, pending_count: pendingCount, target_count: targetCount } = goal;
   return (
-    <Column gap="sm" style={styles.row}>
-      <Row justify="space-between" align="flex-start">
-        <Text variant="strong">{goal.title}</Text>
-        <Text variant="strong" style={styles.count}>
-          {count}
-          <Text variant="caption" color="textSecondary">{` / ${targetCount}`}</Text>
-        </Text>
-      </Row>
-      <ProgressBar {...{ count, pendingCount, targetCount }} />
-      <Row justify="space-between" gap="xs" shouldWrap>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            t('common.percent', { percent: goal.progress_percent }),
-            pendingCount > 0 && t('goals.pending', { count: pendingCount }),
-          )}
-        </Text>
-        <PacePill goal={goal} />
-      </Row>
-    </Column>
+    <CountProgressRow
+      title={goal.title}
+      count={goal.approved_count}
+      targetCount={goal.target_count}
+      pendingCount={goal.pending_count}
+      isMet={goal.is_met}
+      details={joinDetails(
+        t('common.percent', { percent: goal.progress_percent }),
+        goal.pending_count > 0 && t('goals.pending', { count: goal.pending_count }),
+      )}
+      pill={<PacePill goal={goal} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  count: { flexShrink: 0 },
-});

@@ -6,11 +6,14 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { RowCard } from '@/components/ui/Card';
 import { Chip, ChipBar } from '@/components/ui/Chip';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { summarizeGoals } from '@/domain/goals';
 import { joinDetails } from '@/domain/text';
 import { useCatalog, useForms, usePlacements } from '@/features/forms/hooks/useLogbook';
+import { GraduationHero, OwnGraduation } from '@/features/graduation/components/OwnGraduation';
 import { FirstSyncPlaceholder } from '@/features/sync/components/FirstSyncPlaceholder';
 import type { Placement } from '@/offline/placements';
+import { useSession } from '@/providers/sessionContext';
 import { useStudentData } from '@/providers/studentDataContext';
 
 import { GoalProgressRow } from '../components/GoalProgressRow';
@@ -35,47 +38,84 @@ function GoalsHero({ placement }: { placement: Placement }): ReactElement {
   );
 }
 
-export function GoalsScreen(): ReactElement {
+interface InternshipGoalsProps {
+  placements: Placement[];
+  placement: Placement | undefined;
+  onSelect: (enrollmentId: string) => void;
+}
+
+function InternshipGoals({ placements, placement, onSelect }: InternshipGoalsProps): ReactElement {
   const { t } = useTranslation();
-  const { syncEngine } = useStudentData();
-  const catalog = useCatalog();
-  const placements = usePlacements();
-  const [selectedId, setSelectedId] = useState<string>();
-  const placement =
-    placements.find(({ enrollment }) => enrollment.id === selectedId) ?? placements[0];
-  const goals = placement?.goals ?? [];
   return (
-    <Screen
-      title={t('goals.title')}
-      subtitle={placement && joinDetails(placement.internship.site_name, placement.internship.unit)}
-      hero={placement && goals.length > 0 && <GoalsHero placement={placement} />}
-    >
-      <ScrollBody onRefresh={() => syncEngine.synchronize()}>
-        {placements.length > 1 && (
-          <ChipBar>
-            {placements.map(({ enrollment, internship }) => (
-              <Chip
-                key={enrollment.id}
-                label={joinDetails(internship.code, internship.unit)}
-                isSelected={enrollment === placement?.enrollment}
-                onPress={() => setSelectedId(enrollment.id)}
-              />
-            ))}
-          </ChipBar>
-        )}
-        {!catalog && <FirstSyncPlaceholder />}
-        {catalog && goals.length === 0 && (
-          <EmptyPlaceholder
-            icon="flag-outline"
-            title={t('goals.empty.title')}
-            message={t('goals.empty.message')}
-          />
-        )}
+    <>
+      {placements.length > 1 && (
+        <ChipBar>
+          {placements.map(({ enrollment, internship }) => (
+            <Chip
+              key={enrollment.id}
+              label={joinDetails(internship.code, internship.unit)}
+              isSelected={enrollment === placement?.enrollment}
+              onPress={() => onSelect(enrollment.id)}
+            />
+          ))}
+        </ChipBar>
+      )}
+      {placement?.goals.length ? (
         <RowCard>
-          {goals.map((goal) => (
+          {placement.goals.map((goal) => (
             <GoalProgressRow key={goal.id} goal={goal} />
           ))}
         </RowCard>
+      ) : (
+        <EmptyPlaceholder
+          icon="flag-outline"
+          title={t('goals.empty.title')}
+          message={t('goals.empty.message')}
+        />
+      )}
+    </>
+  );
+}
+
+export function GoalsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { syncEngine } = useStudentData();
+  const { department } = useSession().profile;
+  const catalog = useCatalog();
+  const placements = usePlacements();
+  const [isGraduation, setIsGraduation] = useState(false);
+  const [selectedId, setSelectedId] = useState<string>();
+  const placement =
+    placements.find(({ enrollment }) => enrollment.id === selectedId) ?? placements[0];
+  const requirements = catalog?.requirements ?? [];
+  const header = isGraduation
+    ? {
+        subtitle: department.name,
+        hero: requirements.some((item) => item.is_mandatory) && (
+          <GraduationHero requirements={requirements} />
+        ),
+      }
+    : placement && {
+        subtitle: joinDetails(placement.internship.site_name, placement.internship.unit),
+        hero: placement.goals.length > 0 && <GoalsHero placement={placement} />,
+      };
+  return (
+    <Screen title={t('goals.title')} {...header}>
+      <ScrollBody onRefresh={() => syncEngine.synchronize()}>
+        <SegmentedControl
+          label={t('goals.title')}
+          options={[
+            { value: false, label: t('goals.internship') },
+            { value: true, label: t('graduation.title') },
+          ]}
+          value={isGraduation}
+          onChange={setIsGraduation}
+        />
+        {!catalog && <FirstSyncPlaceholder />}
+        {catalog && isGraduation && <OwnGraduation requirements={requirements} />}
+        {catalog && !isGraduation && (
+          <InternshipGoals placements={placements} placement={placement} onSelect={setSelectedId} />
+        )}
       </ScrollBody>
     </Screen>
   );

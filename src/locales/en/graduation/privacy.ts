@@ -8,14 +8,13 @@ export const privacy = {
   redact: {
     open: 'Remove patient details',
     subtitle: 'Choose the answer that identifies a patient.',
-    empty: 'This form has no answer that can be removed.',
-    earlierOnly: 'In an earlier version only',
+    answer: 'Answer',
     commentsHint: 'Use this if a reviewer’s comment repeats the detail in other words.',
     comments: 'Also remove all review comments',
-    action: 'Remove answer',
-    confirmTitle: 'Remove “{{label}}” for good?',
-    confirmMessage:
-      'It is deleted from every version of this form, from comments that quote it and from the student’s phone. This cannot be undone. Counts do not change.',
+    action: 'Remove for good',
+    warningTitle: 'This cannot be undone',
+    warningMessage:
+      'The answer is deleted from every version of this form, from comments that quote it and from the student’s phone. Counts do not change.',
     done: 'Answer removed',
   },
 };

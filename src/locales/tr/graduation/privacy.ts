@@ -7,14 +7,13 @@ export const privacy = {
   redact: {
     open: 'Hasta bilgisini kaldır',
     subtitle: 'Hastanın kimliğini açığa çıkaran yanıtı seçin.',
-    empty: 'Bu formda kaldırılabilecek bir yanıt yok.',
-    earlierOnly: 'Yalnızca önceki bir sürümde',
+    answer: 'Yanıt',
     commentsHint: 'Bir değerlendirme yorumu bu bilgiyi başka sözcüklerle yineliyorsa kullanın.',
     comments: 'Tüm değerlendirme yorumlarını da kaldır',
-    action: 'Yanıtı kaldır',
-    confirmTitle: '“{{label}}” kalıcı olarak kaldırılsın mı?',
-    confirmMessage:
-      'Formun tüm sürümlerinden, onu alıntılayan yorumlardan ve öğrencinin telefonundan silinir. Bu işlem geri alınamaz. Sayılar değişmez.',
+    action: 'Kalıcı olarak kaldır',
+    warningTitle: 'Bu işlem geri alınamaz',
+    warningMessage:
+      'Yanıt, formun tüm sürümlerinden, onu alıntılayan yorumlardan ve öğrencinin telefonundan silinir. Sayılar değişmez.',
     done: 'Yanıt kaldırıldı',
   },
 };

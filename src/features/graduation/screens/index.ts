@@ -1,0 +1,2 @@
+export { GraduationReportScreen } from './GraduationReportScreen';
+export { RequirementsScreen } from './RequirementsScreen';

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Preset } from '@/api/graduation';
+import { ListRow } from '@/components/composite/ListRow';
+import { Icon, IconTile } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { joinDetails } from '@/domain/text';
+
+interface PresetFormRowProps {
+  form: Preset['forms'][number];
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function PresetFormRow({ form, isSelected, onToggle }: PresetFormRowProps): ReactElement {
+  const { t } = useTranslation();
+  const content = {
+    leading: <IconTile name={form.icon} />,
+    title: form.title,
+    subtitle: joinDetails(
+      t('starterPack.fieldCount', { count: form.field_count }),
+      t('starterPack.goalCount', { count: form.requirement_keys.length }),
+    ),
+  };
+  if (form.is_added) {
+    const pill = <Pill tone="success" icon="checkmark" label={t('starterPack.added')} />;
+    return <ListRow {...content} trailing={pill} />;
+  }
+  return (
+    <ListRow
+      {...content}
+      isChecked={isSelected}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={isSelected ? 'primary' : 'textSecondary'}
+        />
+      }
+      onPress={onToggle}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+export const requirements = {
+  title: 'Graduation requirements',
+  subtitle: 'Counted over the whole degree',
+  add: 'Add requirement',
+  edit: 'Edit requirement',
+  setUp: 'Set up requirements',
+  saved: 'Requirement saved',
+  link: 'Graduation requirement',
+  none: 'None',
+  optional: 'Not mandatory',
+  inactive: 'Not in use',
+  activeHint: 'Switching it off hides it everywhere. Its counts are kept.',
+  invalidCount: 'Enter a whole number from 1 to {{max}}',
+  fields: {
+    title: 'Title',
+    targetCount: 'Count needed',
+    alternativeCount: 'Lower count',
+    otherCount: 'Count of the other',
+    isMandatory: 'Needed to graduate',
+    isActive: 'In use',
+  },
+  alternative: {
+    label: 'Or a lower count, together with',
+    none: 'No alternative',
+    summary: 'Or {{target_count}}, with {{other_count}} of “{{other_title}}”',
+    invalidCount: 'Enter a whole number below the count needed',
+  },
+  empty: {
+    title: 'No graduation requirements yet',
+    headMessage: 'Add your own, or start from the usual midwifery counts and edit them.',
+    readerMessage: 'Your totals appear here once your department has set them.',
+  },
+};

@@ -1,0 +1,33 @@
+export const requirements = {
+  title: 'Mezuniyet koşulları',
+  subtitle: 'Tüm öğrenim boyunca sayılır',
+  add: 'Koşul ekle',
+  edit: 'Koşulu düzenle',
+  setUp: 'Koşulları belirle',
+  saved: 'Koşul kaydedildi',
+  link: 'Mezuniyet koşulu',
+  none: 'Yok',
+  optional: 'Zorunlu değil',
+  inactive: 'Kullanım dışı',
+  activeHint: 'Kapatılırsa her yerde gizlenir. Sayıları korunur.',
+  invalidCount: '1 ile {{max}} arasında bir tam sayı girin',
+  fields: {
+    title: 'Başlık',
+    targetCount: 'Gereken sayı',
+    alternativeCount: 'Düşük sayı',
+    otherCount: 'Diğerinin sayısı',
+    isMandatory: 'Mezuniyet için zorunlu',
+    isActive: 'Kullanımda',
+  },
+  alternative: {
+    label: 'Ya da şu koşulla birlikte daha düşük bir sayı',
+    none: 'Alternatif yok',
+    summary: 'Ya da {{other_count}} “{{other_title}}” ile birlikte {{target_count}}',
+    invalidCount: 'Gereken sayıdan küçük bir tam sayı girin',
+  },
+  empty: {
+    title: 'Henüz mezuniyet koşulu yok',
+    headMessage: 'Kendi koşullarınızı ekleyin ya da yaygın ebelik sayılarıyla başlayıp düzenleyin.',
+    readerMessage: 'Bölümünüz koşulları belirleyince toplamlarınız burada görünür.',
+  },
+};

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement } from 'react';
 
+import { createEventSocketOpener } from '@/api/eventSocket';
 import { createHttpClient } from '@/api/httpClient';
 import { App } from '@/App';
 import { systemClock } from '@/domain/clock';
@@ -14,6 +15,7 @@ const apiBaseUrl = getApiBaseUrl();
 const dependencies: AppDependencies = {
   openDatabase: openDeviceDatabase,
   httpClient: createHttpClient(apiBaseUrl),
+  openEventSocket: createEventSocketOpener(apiBaseUrl),
   connectivity: createConnectivityMonitor(apiBaseUrl),
   clock: systemClock,
 };

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { ConfirmationProvider } from '@/components/feedback/Confirmation';
 import { SnackbarProvider } from '@/components/feedback/Snackbar';
+import { LiveUpdates } from '@/features/live/LiveUpdates';
 import { SignInScreen } from '@/features/signIn/screens/SignInScreen';
 import { SheetHost } from '@/platform/PlatformRoot';
 import { useServices } from '@/providers/servicesContext';
@@ -18,6 +19,7 @@ export function SessionGate(): ReactElement {
   return (
     <SessionProvider key={session.token} {...session}>
       <RoleProvider>
+        <LiveUpdates />
         <SnackbarProvider>
           <ConfirmationProvider>
             <SheetHost>

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import type { OpenEventSocket } from '@/api/eventSocket';
 import type { Clock } from '@/domain/clock';
 import type { SqliteConnection } from '@/offline/Database';
 
@@ -13,6 +14,7 @@ export interface AppDependencies {
   /** Calls `onBlocked` if another browser tab holds the database, then waits for it. */
   openDatabase(onBlocked: () => void): Promise<SqliteConnection>;
   httpClient: AxiosInstance;
+  openEventSocket: OpenEventSocket;
   connectivity: ConnectivityMonitor;
   clock: Clock;
 }

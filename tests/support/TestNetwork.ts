@@ -1,5 +1,6 @@
 import { AxiosError, getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import type { EventSocketListener, OpenEventSocket } from '@/api/eventSocket';
 import type { ConnectivityMonitor } from '@/providers/dependencies';
 
 import { createTestHttpClient } from './department';
@@ -39,6 +40,8 @@ export class TestNetwork implements ConnectivityMonitor {
   readonly requests: Request[] = [];
   /** Replaces the transport until it is set to null. */
   interceptor: Interceptor | null = null;
+  /** The open event sockets. They stay silent until `sendHint` or `closeSockets`. */
+  readonly sockets = new Set<EventSocketListener>();
   private isConnected = true;
   private readonly listeners = new Set<(isConnected: boolean) => void>();
 
@@ -54,6 +57,22 @@ export class TestNetwork implements ConnectivityMonitor {
     this.listeners.add(listener);
     listener(this.isConnected);
     return () => void this.listeners.delete(listener);
+  }
+
+  readonly openEventSocket: OpenEventSocket = (_, listener) => {
+    this.sockets.add(listener);
+    return () => void this.sockets.delete(listener);
+  };
+
+  sendHint() {
+    this.sockets.forEach((socket) => socket.onHint());
+  }
+
+  closeSockets(code: number) {
+    for (const socket of [...this.sockets]) {
+      this.sockets.delete(socket);
+      socket.onClose(code);
+    }
   }
 
   /** Changes only what the operating system reports. */

@@ -12,6 +12,7 @@ export function launchApp(device: TestDevice) {
   const dependencies = {
     openDatabase: async () => device.sqlite,
     httpClient: device.network.httpClient,
+    openEventSocket: device.network.openEventSocket,
     connectivity: device.network,
     clock: device.clock,
   };

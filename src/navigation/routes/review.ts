@@ -1,3 +1,6 @@
+import { usePendingCount } from '@/features/review/hooks/useQueueSummary';
+import type { QueueFilters } from '@/features/review/queue';
+
 import { loadScreen } from '../loadScreen';
 import type { RouteDefinition, TabDefinition } from '../types';
 
@@ -6,29 +9,40 @@ declare module '../types' {
     Review: undefined;
   }
   interface StackParams {
-    ReviewQueue: { filter?: 'overdue' | 'unassigned'; consultantId?: string } | undefined;
+    ReviewQueue: Pick<QueueFilters, 'filter' | 'consultantId'> | undefined;
     SubmissionList: { studentId?: string } | undefined;
-    SubmissionReview: { submissionId: string };
+    /** With `source`, a decision opens the next submission that the filters select. */
+    SubmissionReview: { submissionId: string; source?: 'queue' } & QueueFilters;
   }
 }
 
 const importScreens = (): Promise<typeof import('@/features/review/screens')> =>
   import('@/features/review/screens');
 
+const ReviewQueueScreen = loadScreen(importScreens, 'ReviewQueueScreen');
+
 export const tabs: TabDefinition[] = [
   {
     name: 'Review',
     path: 'review',
-    roles: ['consultant', 'head'],
-    component: loadScreen(importScreens, 'ReviewQueueScreen'),
+    roles: ['consultant'],
+    component: ReviewQueueScreen,
     labelKey: 'review.title',
     icon: 'file-tray-full-outline',
     activeIcon: 'file-tray-full',
     sortIndex: 1,
+    useBadgeCount: usePendingCount,
   },
 ];
 
 export const routes: RouteDefinition[] = [
+  { name: 'ReviewQueue', path: 'review', roles: ['head'], component: ReviewQueueScreen },
+  {
+    name: 'SubmissionList',
+    path: 'submissions',
+    roles: ['consultant', 'head'],
+    component: loadScreen(importScreens, 'SubmissionListScreen'),
+  },
   {
     name: 'SubmissionReview',
     path: 'submissions/:submissionId',

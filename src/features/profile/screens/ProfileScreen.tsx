@@ -8,16 +8,19 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card, RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { joinDetails } from '@/domain/text';
 import { useSession } from '@/providers/sessionContext';
 
 import { LanguageSelector } from '../components/LanguageSelector';
+import { useDigestPreference } from '../hooks/useDigestPreference';
 import { useSignOut } from '../hooks/useSignOut';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { profile } = useSession();
   const signOut = useSignOut();
+  const digestPreference = useDigestPreference();
   return (
     <Screen title={t('profile.title')}>
       <ScrollBody>
@@ -40,6 +43,13 @@ export function ProfileScreen(): ReactElement {
         </RowCard>
         <Card title={t('profile.language')}>
           <LanguageSelector />
+        </Card>
+        <Card>
+          <SwitchRow
+            label={t('profile.digest')}
+            hint={t('profile.digestHint')}
+            {...digestPreference}
+          />
         </Card>
         <Button
           variant="dangerOutline"

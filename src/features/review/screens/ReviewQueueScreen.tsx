@@ -1,65 +1,161 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { SubmissionSummary } from '@/api/types';
-import { ListRow } from '@/components/composite/ListRow';
 import { RecordList } from '@/components/composite/RecordList';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
-import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { Avatar } from '@/components/ui/Avatar';
-import { Pill } from '@/components/ui/Pill';
+import { Column, Row } from '@/components/ui/Stack';
+import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
+import { useIsWideLayout } from '@/theme';
 
-import { useReviewQueue } from '../hooks/useReview';
+import { FailedDecisions } from '../components/FailedDecisions';
+import { NoMatchPlaceholder } from '../components/NoMatchPlaceholder';
+import { QueueRow } from '../components/QueueRow';
+import { QuickFilters } from '../components/QuickFilters';
+import { ReviewPane } from '../components/ReviewPane';
+import { SearchAndFilter } from '../components/SearchAndFilter';
+import { SelectionBar } from '../components/SelectionBar';
+import { useReviewQueue, type ReviewQueue } from '../hooks/useReviewQueue';
+import { useSelection } from '../hooks/useSelection';
+import { useDebouncedSearch } from '../hooks/useDebouncedSearch';
+import type { QueueFilters } from '../queue';
 
-const OVERDUE_DAY_COUNT = 7;
-
-function WaitingTimePill({ submission }: { submission: SubmissionSummary }): ReactElement {
+function useQueueSubtitle({ items: [oldest], totalCount }: ReviewQueue): string {
   const { t } = useTranslation();
-  const count = useFormatter().countDaysSince(submission.submitted_at);
-  return (
-    <Pill
-      tone={count > OVERDUE_DAY_COUNT ? 'danger' : 'neutral'}
-      label={count === 0 ? t('common.today') : t('common.days', { count })}
-    />
+  const formatter = useFormatter();
+  if (!oldest) return t('review.oldestFirst');
+  const count = formatter.countDaysSince(oldest.submitted_at);
+  return joinDetails(
+    t('review.waiting', { number: totalCount }),
+    count > 0 && t('review.oldest', { count }),
   );
 }
 
-export function ReviewQueueScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
+export function ReviewQueueScreen(
+  props: ScreenProps<'Review'> | ScreenProps<'ReviewQueue'>,
+): ReactElement {
+  const { route, navigation } = props;
   const { t } = useTranslation();
-  const queue = useReviewQueue();
+  const isWide = useIsWideLayout();
+  const { text, setText, search } = useDebouncedSearch();
+  const [sheetFilters, setFilters] = useState<QueueFilters>(route.params ?? {});
+  const filters = { ...sheetFilters, search };
+  const queue = useReviewQueue(filters);
+  const { query, items, summary } = queue;
+  const selection = useSelection(items);
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  // The open submission is stored, not derived, so that a refetch cannot replace it.
+  const filterKey = JSON.stringify(filters);
+  const [opened, setOpened] = useState<{ id: string; filterKey: string } | null>(null);
+  const openId = isWide && opened?.filterKey === filterKey ? opened.id : null;
+  const openInPane = (id: string | null): void => setOpened(id ? { id, filterKey } : null);
+  if (isWide && !openId && items[0]) openInPane(items[0].id);
+
+  function pressRow(submission: SubmissionSummary): void {
+    if (selection.isActive) selection.toggle(submission);
+    if (isWide) openInPane(submission.id);
+    else if (!selection.isActive) {
+      navigation.navigate('SubmissionReview', {
+        ...filters,
+        submissionId: submission.id,
+        source: 'queue',
+      });
+    }
+  }
+
+  function clearFilters(): void {
+    setText('');
+    setFilters({});
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (!query.data || query.hasMore) return <QueryPlaceholder query={query} />;
+    if (isFiltered) return <NoMatchPlaceholder onClear={clearFilters} />;
+    return (
+      <EmptyPlaceholder
+        icon="checkmark-done-outline"
+        title={t('review.empty.title')}
+        message={t('review.empty.message')}
+      />
+    );
+  }
+
+  const hasControls = items.length > 0 || isFiltered || text !== '' || !query.data;
   return (
-    <Screen title={t('review.title')} subtitle={t('review.oldestFirst')}>
-      <QueryBoundary query={queue}>
-        {(items) => (
+    <Screen
+      isFullWidth
+      title={t('review.title')}
+      subtitle={useQueueSubtitle(queue)}
+      actions={[
+        {
+          icon: 'documents-outline',
+          label: t('review.allForms'),
+          onPress: () => navigation.navigate('SubmissionList'),
+        },
+      ]}
+      footer={
+        selection.isActive &&
+        hasControls && <SelectionBar selection={selection} onApproved={() => openInPane(null)} />
+      }
+    >
+      <Row shouldFill align="stretch" gap="none">
+        <Column style={isWide && hasControls ? styles.listPane : styles.wholeWidth}>
           <RecordList
             sections={[{ items }]}
             getKey={({ id }) => id}
-            onRefresh={queue.refetch}
-            onEndReached={queue.loadMore}
+            onRefresh={query.refetch}
+            onEndReached={query.loadMore}
+            placeholder={renderPlaceholder()}
+            header={
+              <Column gap="sm">
+                <FailedDecisions />
+                {hasControls && (
+                  <SearchAndFilter
+                    text={text}
+                    onChangeText={setText}
+                    filters={sheetFilters}
+                    onChange={setFilters}
+                  />
+                )}
+                {hasControls && summary && (
+                  <QuickFilters
+                    summary={summary}
+                    selection={selection}
+                    value={filters.filter}
+                    onChange={(filter) => setFilters({ ...sheetFilters, filter })}
+                  />
+                )}
+              </Column>
+            }
             renderRow={(submission) => (
-              <ListRow
-                leading={<Avatar name={submission.student_name} />}
-                title={submission.student_name}
-                subtitle={submission.title}
-                trailing={<WaitingTimePill submission={submission} />}
-                onPress={() =>
-                  navigation.navigate('SubmissionReview', { submissionId: submission.id })
-                }
+              <QueueRow
+                submission={submission}
+                isHighlighted={submission.id === openId}
+                isChecked={selection.isActive ? selection.items.includes(submission) : undefined}
+                onPress={() => pressRow(submission)}
               />
             )}
-            placeholder={
-              <EmptyPlaceholder
-                icon="checkmark-done-outline"
-                title={t('review.empty.title')}
-                message={t('review.empty.message')}
-              />
-            }
           />
+        </Column>
+        {openId && (
+          <Column shouldFill gap="none">
+            <ReviewPane
+              submissionId={openId}
+              queue={queue}
+              isReadOnly={selection.isActive}
+              onOpen={openInPane}
+            />
+          </Column>
         )}
-      </QueryBoundary>
+      </Row>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listPane: { width: '42%' }, wholeWidth: { flex: 1 } });

@@ -1,95 +1,85 @@
-import { useState, type ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDetail } from '@/api/types';
-import { ListRow } from '@/components/composite/ListRow';
-import { StatusPill } from '@/components/composite/StatusPill';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
-import { RowCard } from '@/components/ui/Card';
-import { ButtonRow } from '@/components/ui/Stack';
-import { joinDetails } from '@/domain/text';
-import { AnswerList } from '@/features/fields/components/AnswerList';
-import { HistoryCard } from '@/features/forms/components/HistoryCard';
 import type { ScreenProps } from '@/navigation/types';
 
-import { RejectSheet } from '../components/RejectSheet';
-import { useReviewMutation, useSubmissionDetail } from '../hooks/useReview';
+import { DecisionBar } from '../components/DecisionBar';
+import { FailedDecisions } from '../components/FailedDecisions';
+import { QueueActions } from '../components/QueueActions';
+import { SubmissionBody } from '../components/SubmissionBody';
+import { useQueueCursor, useReviewQueue } from '../hooks/useReviewQueue';
+import { useSubmissionDetail } from '../hooks/useSubmissions';
 
-interface DecisionButtonsProps {
-  submission: SubmissionDetail;
-  onDecided: () => void;
+interface SubmissionFrameProps {
+  query: UseQueryResult<SubmissionDetail>;
+  subtitle?: string | null;
+  footer: ReactNode;
 }
 
-function DecisionButtons({ submission, onDecided }: DecisionButtonsProps): ReactElement {
+function SubmissionFrame({ query, subtitle, footer }: SubmissionFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { id, revision } = submission;
-  const [isRejecting, setIsRejecting] = useState(false);
-  const approval = useReviewMutation(id, t('review.approved'));
-  const rejection = useReviewMutation(id, t('review.rejected'));
   return (
-    <ButtonRow>
-      <Button
-        variant="dangerOutline"
-        label={t('review.reject.open')}
-        onPress={() => setIsRejecting(true)}
-      />
-      <Button
-        shouldGrow
-        icon="checkmark"
-        label={t('review.approve')}
-        isLoading={approval.isPending}
-        onPress={() => approval.mutate({ decision: 'approve', revision }, { onSuccess: onDecided })}
-      />
-      <RejectSheet
-        studentName={submission.student_name}
-        isOpen={isRejecting}
-        isSending={rejection.isPending}
-        onClose={() => setIsRejecting(false)}
-        onReject={(reason) =>
-          rejection.mutate({ decision: 'reject', revision, reason }, { onSuccess: onDecided })
-        }
-      />
-    </ButtonRow>
+    <Screen title={query.data?.title ?? t('review.title')} subtitle={subtitle} footer={footer}>
+      <QueryBoundary query={query}>
+        {(submission) => (
+          <SubmissionBody
+            submission={submission}
+            header={<FailedDecisions />}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function QueuedSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useSubmissionDetail(route.params.submissionId);
+  const queue = useReviewQueue(route.params);
+  const cursor = useQueueCursor(queue, query.data, (submissionId) =>
+    submissionId ? navigation.setParams({ submissionId }) : navigation.goBack(),
+  );
+  return (
+    <SubmissionFrame
+      query={query}
+      subtitle={
+        cursor.index < 0
+          ? null
+          : t('review.position', { number: cursor.index + 1, total: queue.totalCount })
+      }
+      footer={query.data && <QueueActions submission={query.data} cursor={cursor} />}
+    />
+  );
+}
+
+function SingleSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>): ReactElement {
+  const query = useSubmissionDetail(route.params.submissionId);
+  const submission = query.data;
+  return (
+    <SubmissionFrame
+      query={query}
+      footer={
+        submission?.status === 'pending' && (
+          <DecisionBar
+            key={submission.id}
+            submission={submission}
+            onDecided={() => navigation.goBack()}
+          />
+        )
+      }
+    />
   );
 }
 
 export function SubmissionReviewScreen(props: ScreenProps<'SubmissionReview'>): ReactElement {
-  const { t } = useTranslation();
-  const query = useSubmissionDetail(props.route.params.submissionId);
-  return (
-    <Screen
-      title={query.data?.title ?? t('review.title')}
-      footer={
-        query.data?.status === 'pending' && (
-          <DecisionButtons submission={query.data} onDecided={() => props.navigation.goBack()} />
-        )
-      }
-    >
-      <QueryBoundary query={query}>
-        {(submission) => (
-          <ScrollBody onRefresh={query.refetch}>
-            <RowCard>
-              <ListRow
-                leading={<Avatar name={submission.student_name} />}
-                title={submission.student_name}
-                subtitle={joinDetails(submission.site_name, submission.unit)}
-                trailing={<StatusPill status={submission.status} />}
-              />
-            </RowCard>
-            <AnswerList
-              fields={submission.fields}
-              values={submission.values}
-              previousValues={submission.previous_values}
-              redactedKeys={submission.redacted_keys}
-            />
-            <HistoryCard history={submission.history} />
-          </ScrollBody>
-        )}
-      </QueryBoundary>
-    </Screen>
+  return props.route.params.source === 'queue' ? (
+    <QueuedSubmission {...props} />
+  ) : (
+    <SingleSubmission {...props} />
   );
 }

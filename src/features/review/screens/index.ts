@@ -1,2 +1,3 @@
 export { ReviewQueueScreen } from './ReviewQueueScreen';
+export { SubmissionListScreen } from './SubmissionListScreen';
 export { SubmissionReviewScreen } from './SubmissionReviewScreen';

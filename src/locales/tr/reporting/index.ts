@@ -1,1 +1,8 @@
-export const reporting = { errors: {} };
+import { reports } from './reports';
+import { students } from './students';
+
+export const reporting = {
+  reports,
+  students,
+  errors: { not_approved: 'Bu form artık onaylı değil.' },
+};

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { CHART_PADDING, useAxisStyles } from './useAxisStyles';
+import { useVictory } from './useVictory';
+
+const MIN_TICK_SPACING = 56;
+const MAX_BAR_WIDTH = 56;
+
+interface StackedBarChartProps {
+  width: number;
+  height: number;
+  /** One label per bar. */
+  categories: string[];
+  /** From the bottom of a bar to its top. `values` are counts, one per category. */
+  series: { label: string; color: string; values: number[] }[];
+  horizontalLabel: string;
+  verticalLabel: string;
+}
+
+/** Needs a `Suspense` boundary above it. */
+export function StackedBarChart(props: StackedBarChartProps): ReactElement {
+  const { width, height, categories, series, horizontalLabel, verticalLabel } = props;
+  const { VictoryAxis, VictoryBar, VictoryChart, VictoryStack } = useVictory();
+  const axisStyles = useAxisStyles();
+  const stepWidth = (width - CHART_PADDING.left - CHART_PADDING.right) / categories.length;
+  const tickInterval = Math.ceil(MIN_TICK_SPACING / stepWidth);
+  const positions = categories.map((_, index) => index + 1);
+  return (
+    <VictoryChart
+      width={width}
+      height={height}
+      padding={CHART_PADDING}
+      domain={{ x: [0.5, categories.length + 0.5] }}
+    >
+      <VictoryAxis
+        label={horizontalLabel}
+        style={axisStyles.horizontal}
+        tickValues={positions.filter(
+          (position) => (categories.length - position) % tickInterval === 0,
+        )}
+        tickFormat={(position: number) => categories[position - 1] ?? ''}
+      />
+      <VictoryAxis
+        dependentAxis
+        label={verticalLabel}
+        style={axisStyles.vertical}
+        tickFormat={(count: number) => (Number.isInteger(count) ? String(count) : '')}
+      />
+      <VictoryStack>
+        {series.map(({ label, color, values }) => (
+          <VictoryBar
+            key={label}
+            barWidth={Math.min(MAX_BAR_WIDTH, stepWidth * 0.72)}
+            data={values.map((y, index) => ({ x: index + 1, y }))}
+            style={{ data: { fill: color } }}
+          />
+        ))}
+      </VictoryStack>
+    </VictoryChart>
+  );
+}

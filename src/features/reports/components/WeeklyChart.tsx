@@ -1,0 +1,119 @@
+import { Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChartFrame } from '@/components/charts/ChartFrame';
+import { ChartLegend } from '@/components/charts/ChartLegend';
+import { StackedBarChart } from '@/components/charts/StackedBarChart';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing, usePalette } from '@/theme';
+
+const CHART_HEIGHT = 190;
+
+type Status = 'approved' | 'pending' | 'rejected';
+
+interface WeeklyChartProps<Shown extends Status> {
+  weeks: ({ week_start: string } & Record<`${Shown}_count`, number>)[];
+  statuses: Shown[];
+}
+
+function FigureTable({ rows }: { rows: (string | number)[][] }): ReactElement {
+  return (
+    <Column role="table" gap="sm">
+      {rows.map((cells, rowIndex) => (
+        <Row key={rowIndex} role="row" gap="xs">
+          {cells.map((cell, index) => (
+            <View key={index} role={rowIndex === 0 ? 'columnheader' : 'cell'} style={styles.cell}>
+              <Text
+                variant={rowIndex === 0 ? 'badge' : 'caption'}
+                align={index > 0 ? 'right' : undefined}
+              >
+                {cell}
+              </Text>
+            </View>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** Counts per week as stacked bars, or as a table of the same figures. */
+export function WeeklyChart<Shown extends Status>({
+  weeks,
+  statuses,
+}: WeeklyChartProps<Shown>): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const palette = usePalette();
+  const [isTable, setIsTable] = useState(false);
+  const colors = {
+    approved: palette.progressApproved,
+    pending: palette.progressPending,
+    rejected: palette.accent,
+  };
+  const categories = weeks.map((week) => formatter.formatShortDate(week.week_start));
+  const series = statuses.map((status) => ({
+    label: t(`common.status.${status as Status}`),
+    color: colors[status],
+    values: weeks.map((week): number => week[`${status}_count`]),
+  }));
+  const totals = series.map(
+    ({ label, values }) => `${label}: ${values.reduce((sum, value) => sum + value, 0)}`,
+  );
+
+  return (
+    <>
+      {isTable ? (
+        <FigureTable
+          rows={[
+            [t('reports.weekBeginning'), ...series.map(({ label }) => label)],
+            ...categories.map((week, index) => [
+              week,
+              ...series.map(({ values }) => values[index] ?? 0),
+            ]),
+          ]}
+        />
+      ) : (
+        <ChartFrame
+          height={CHART_HEIGHT}
+          label={t('reports.chartSummary', { week: categories[0], totals: totals.join(', ') })}
+        >
+          {(size) => (
+            <Suspense>
+              <StackedBarChart
+                {...size}
+                categories={categories}
+                series={series}
+                horizontalLabel={t('reports.weekBeginning')}
+                verticalLabel={t('reports.forms')}
+              />
+            </Suspense>
+          )}
+        </ChartFrame>
+      )}
+      <Row shouldWrap justify={isTable ? 'flex-end' : 'space-between'} gap="sm">
+        {!isTable && (
+          <View style={styles.legend}>
+            <ChartLegend entries={series} />
+          </View>
+        )}
+        <Button
+          variant="link"
+          label={t(isTable ? 'reports.showChart' : 'reports.showTable')}
+          style={styles.toggle}
+          onPress={() => setIsTable(!isTable)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  legend: { flexShrink: 1 },
+  toggle: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,3 @@
+export { ConsultantReportsScreen } from './ConsultantReportsScreen';
+export { DepartmentReportsScreen } from './DepartmentReportsScreen';
+export { InternshipReportScreen } from './InternshipReportScreen';

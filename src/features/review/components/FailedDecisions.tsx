@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { ButtonRow, Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+import type { Decision } from '../DecisionLog';
+import { useDecisions } from '../hooks/useDecisions';
+import { MAX_SELECTION_SIZE } from '../queue';
+
+function describeSubmission({ submission }: Decision): string {
+  return joinDetails(submission.student_name, submission.title);
+}
+
+/** The decisions that the server has not stored. They stay until retried or dismissed. */
+export function FailedDecisions(): ReactElement | null {
+  const { t } = useTranslation();
+  const describeError = useErrorMessage();
+  const { decisions, decide, dismissFailures } = useDecisions();
+  const [isOpen, setIsOpen] = useState(false);
+  const failures = [...decisions.values()].filter(({ error }) => error);
+  const retriable = failures.filter(({ error }) => !error?.isRefusal).slice(0, MAX_SELECTION_SIZE);
+  const [first] = failures;
+  if (!first) return null;
+
+  function retry(): void {
+    setIsOpen(false);
+    for (const reason of new Set(retriable.map(({ rejectionReason }) => rejectionReason))) {
+      const group = retriable.filter(({ rejectionReason }) => rejectionReason === reason);
+      decide(
+        group.map(({ submission }) => submission),
+        reason,
+      );
+    }
+  }
+
+  const title = t('review.failures.title', { count: failures.length });
+  return (
+    <>
+      <Banner
+        tone="danger"
+        icon="alert-circle"
+        title={title}
+        message={failures.length === 1 ? describeSubmission(first) : null}
+        action={{ label: t('review.failures.details'), onPress: () => setIsOpen(true) }}
+      />
+      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('review.failures.dismiss')}
+            shouldGrow
+            onPress={() => {
+              setIsOpen(false);
+              dismissFailures();
+            }}
+          />
+          {retriable.length > 0 && <Button shouldGrow label={t('common.retry')} onPress={retry} />}
+        </ButtonRow>
+        {failures.map((failure) => (
+          <Column key={failure.submission.id} gap="none">
+            <Text variant="strong">{describeSubmission(failure)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {failure.rejectionReason
+                ? t('review.failures.rejection', { reason: failure.rejectionReason })
+                : t('review.failures.approval')}
+            </Text>
+            <Text variant="caption" color="danger">
+              {describeError(failure.error)}
+            </Text>
+          </Column>
+        ))}
+      </Sheet>
+    </>
+  );
+}

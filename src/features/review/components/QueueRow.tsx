@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SubmissionSummary } from '@/api/types';
+import { ListRow } from '@/components/composite/ListRow';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { OVERDUE_DAY_COUNT } from '../queue';
+
+export function WaitingTimePill({ submittedAt }: { submittedAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const count = useFormatter().countDaysSince(submittedAt);
+  return (
+    <Pill
+      tone={count > OVERDUE_DAY_COUNT ? 'danger' : 'neutral'}
+      label={count === 0 ? t('common.today') : t('common.days', { count })}
+    />
+  );
+}
+
+interface QueueRowProps {
+  submission: SubmissionSummary;
+  isHighlighted: boolean;
+  /** Undefined outside selection mode. */
+  isChecked: boolean | undefined;
+  onPress: () => void;
+}
+
+export function QueueRow({ submission, ...rowProps }: QueueRowProps): ReactElement {
+  const { isChecked } = rowProps;
+  const { t } = useTranslation();
+  const marks = joinDetails(
+    submission.revision > 1 && t('review.filters.resubmitted'),
+    submission.is_late && t('review.filters.late'),
+  );
+  return (
+    <ListRow
+      {...rowProps}
+      leading={
+        isChecked === undefined ? (
+          <Avatar name={submission.student_name} />
+        ) : (
+          <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={26} color="primary" />
+        )
+      }
+      title={submission.student_name}
+      subtitle={submission.title}
+      footnote={
+        marks ? (
+          <Text variant="caption" tone="warning">
+            {marks}
+          </Text>
+        ) : null
+      }
+      trailing={<WaitingTimePill submittedAt={submission.submitted_at} />}
+    />
+  );
+}

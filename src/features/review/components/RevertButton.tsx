@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+import { useRevertMutation } from '../hooks/useSubmissions';
+import { ReasonSheet } from './ReasonSheet';
+
+export function RevertButton({ submissionId }: { submissionId: string }): ReactElement {
+  const { t } = useTranslation();
+  const describeError = useErrorMessage();
+  const [isOpen, setIsOpen] = useState(false);
+  const { mutate, isPending, error } = useRevertMutation(submissionId);
+  const close = (): void => setIsOpen(false);
+  return (
+    <>
+      <Button
+        variant="dangerOutline"
+        icon="arrow-undo-outline"
+        label={t('review.revert.open')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ReasonSheet
+        title={t('review.revert.title')}
+        subtitle={t('review.revert.subtitle')}
+        confirmLabel={t('review.revert.confirm')}
+        error={error && describeError(error)}
+        isOpen={isOpen}
+        isSending={isPending}
+        onClose={close}
+        onConfirm={(reason) => mutate(reason, { onSuccess: close })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { SubmissionDetail } from '@/api/types';
+import { ListRow } from '@/components/composite/ListRow';
+import { StatusPill } from '@/components/composite/StatusPill';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Avatar } from '@/components/ui/Avatar';
+import { RowCard } from '@/components/ui/Card';
+import { joinDetails } from '@/domain/text';
+import { AnswerList } from '@/features/fields/components/AnswerList';
+import { HistoryCard } from '@/features/forms/components/HistoryCard';
+import { GoalProgressRow } from '@/features/goals/components/GoalProgressRow';
+import { useSession } from '@/providers/sessionContext';
+import { useIsWideLayout } from '@/theme';
+
+import { RevertButton } from './RevertButton';
+import { SubmissionNotices } from './SubmissionNotices';
+
+interface SubmissionBodyProps {
+  submission: SubmissionDetail;
+  header?: ReactNode;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
+  const { submission, header, onRefresh } = props;
+  const navigation = useNavigation();
+  const isHead = useSession().profile.role === 'head';
+  const isWide = useIsWideLayout();
+  return (
+    // The key scrolls the next submission to its top.
+    <ScrollBody key={submission.id} onRefresh={onRefresh}>
+      {header}
+      <RowCard>
+        <ListRow
+          leading={<Avatar name={submission.student_name} />}
+          title={submission.student_name}
+          subtitle={joinDetails(isWide && submission.title, submission.site_name, submission.unit)}
+          trailing={<StatusPill status={submission.status} />}
+          onPress={() => navigation.navigate('StudentDetail', { studentId: submission.student_id })}
+        />
+      </RowCard>
+      <SubmissionNotices submission={submission} />
+      <AnswerList
+        fields={submission.fields}
+        values={submission.values}
+        previousValues={submission.previous_values}
+        redactedKeys={submission.redacted_keys}
+      />
+      {submission.goals.length > 0 && (
+        <RowCard>
+          {submission.goals.map((goal) => (
+            <GoalProgressRow key={goal.id} goal={goal} />
+          ))}
+        </RowCard>
+      )}
+      <HistoryCard history={submission.history} />
+      {isHead && submission.status === 'approved' && <RevertButton submissionId={submission.id} />}
+    </ScrollBody>
+  );
+}

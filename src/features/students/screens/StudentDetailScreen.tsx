@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary, QueryPlaceholder } from '@/components/feedback/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import type { HeaderAction } from '@/components/layout/ScreenHeader';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { joinDetails } from '@/domain/text';
+import { MissingRecord } from '@/features/reports/components/MissingRecord';
+import { useRefreshAll, useReport } from '@/features/reports/hooks/useReports';
+import { FailedDecisions } from '@/features/review/components/FailedDecisions';
+import type { ScreenProps } from '@/navigation/types';
+import { useSession } from '@/providers/sessionContext';
+
+import { EnrollmentGoals } from '../components/EnrollmentGoals';
+import { RecentForms } from '../components/RecentForms';
+import { useStudentGoals } from '../hooks/useStudentGoals';
+
+export function StudentDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'StudentDetail'>): ReactElement {
+  const { studentId } = route.params;
+  const { t } = useTranslation();
+  const isHead = useSession().profile.role === 'head';
+  const refreshAll = useRefreshAll();
+  const { query } = useReport('students', { student_id: studentId });
+  const goals = useStudentGoals(studentId);
+  const student = query.data?.[0];
+  const manageAction: HeaderAction = {
+    icon: 'create-outline',
+    label: t('students.manage'),
+    onPress: () => navigation.navigate('Person', { userId: studentId }),
+  };
+  return (
+    <Screen
+      title={student?.full_name ?? t('common.roles.student')}
+      subtitle={joinDetails(student?.student_number, student?.email)}
+      actions={isHead && student ? [manageAction] : []}
+    >
+      <QueryBoundary query={query}>
+        {(enrollments) =>
+          student ? (
+            <ScrollBody onRefresh={refreshAll}>
+              <FailedDecisions />
+              {goals.data ? (
+                enrollments.map((enrollment) => (
+                  <EnrollmentGoals
+                    key={enrollment.enrollment_id}
+                    enrollment={enrollment}
+                    goals={goals.data}
+                  />
+                ))
+              ) : (
+                <QueryPlaceholder query={goals} />
+              )}
+              <RecentForms studentId={studentId} />
+            </ScrollBody>
+          ) : (
+            <MissingRecord />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

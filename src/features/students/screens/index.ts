@@ -1,0 +1,2 @@
+export { StudentDetailScreen } from './StudentDetailScreen';
+export { StudentListScreen } from './StudentListScreen';

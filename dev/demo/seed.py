@@ -8,6 +8,7 @@ from dev.demo.client import DemoClient
 from dev.demo.forms import FINISHED_INTERNSHIP, RUNNING_INTERNSHIP, DemoInternship
 from dev.demo.people import CONSULTANT_NAME_BY_EMAIL, HEAD_EMAIL, HEAD_NAME, STUDENTS
 from dev.demo.prior_credit import record_prior_credit
+from dev.demo.problem_reports import create_problem_reports
 from pinard.clock import get_system_time
 from pinard.departments.service import DepartmentCreate, create_department
 from pinard.settings import Settings
@@ -94,3 +95,4 @@ def seed_demo_department(settings: Settings) -> None:
     client.now = now - timedelta(days=13)
     record_prior_credit(client)
     client.now = now
+    create_problem_reports(client)

@@ -1,3 +1,71 @@
-import type { Scene } from './types';
+import type { Page, SubmissionSummary } from '@/api/types';
+import type { Account } from '@tests/support/department';
 
-export const scenes: Scene[] = [];
+import { getScreen, press, typeInto } from '../support/actions';
+import type { Scene, SceneContext } from './types';
+
+async function findFirstId({ api }: Account, path: string) {
+  return (await api.get<Page<{ id: string }>>(path)).items[0]?.id;
+}
+
+async function findLabourId({ api }: Account) {
+  const { items } = await api.get<Page<SubmissionSummary>>('/submissions', { limit: 200 });
+  return items.find(({ title }) => title === 'Labour follow-up')?.id;
+}
+
+function openGraduation({ page, text }: SceneContext) {
+  return page.getByRole('radio', { name: text.graduation.title }).click();
+}
+
+function scrollToText({ page }: SceneContext, text: string) {
+  const element = getScreen(page).getByText(text, { exact: true }).first();
+  return element.evaluate((node) => node.scrollIntoView());
+}
+
+export const scenes: Scene[] = [
+  { name: 'goals-graduation', role: 'student', path: 'goals', prepare: openGraduation },
+  {
+    name: 'goals-logbook',
+    role: 'student',
+    path: 'goals',
+    async prepare(context) {
+      await openGraduation(context);
+      await scrollToText(context, context.text.graduation.logbook.title);
+    },
+  },
+  {
+    name: 'series-editor',
+    role: 'student',
+    path: 'forms/new',
+    async prepare(context) {
+      const { page, text } = context;
+      await press(page, /^Labour follow-up/);
+      await press(page, text.series.add);
+      await typeInto(page, 'Dilatation', '4');
+      await typeInto(page, 'Fetal heart rate', '142');
+      await press(page, text.common.done);
+      await press(page, text.series.add);
+      await scrollToText(context, 'Progress of labour');
+    },
+  },
+  {
+    name: 'series-chart',
+    role: 'student',
+    path: async (account) => `forms/${await findLabourId(account)}`,
+    prepare: (context) => scrollToText(context, 'Dilatation (cm)'),
+  },
+  { name: 'graduation-report', role: 'head', path: 'graduation', hasStates: true },
+  { name: 'requirements', role: 'head', path: 'requirements', hasStates: true },
+  {
+    name: 'requirement-sheet',
+    role: 'head',
+    path: 'requirements',
+    prepare: ({ page }) => press(page, /^Births conducted/),
+  },
+  {
+    name: 'starter-pack',
+    role: 'head',
+    path: async (account) => `starter-pack/${await findFirstId(account, '/internships')}`,
+    prepare: ({ page }) => page.getByRole('checkbox').first().click(),
+  },
+];

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Answers, FieldDefinition } from '@/api/types';
 import { Column, Row } from '@/components/ui/Stack';
@@ -26,7 +26,7 @@ export function SeriesRowSummary({ field, row }: SeriesRowSummaryProps): ReactEl
           {isCalendarDate(date) ? formatter.formatShortDate(date) : '–'}
         </Text>
       </Column>
-      <Row shouldFill shouldWrap gap="none" style={styles.cells}>
+      <View style={styles.cells}>
         {field.columns?.map((column) => {
           const text = formatAnswer(column, row[column.key]);
           return text ? (
@@ -35,12 +35,19 @@ export function SeriesRowSummary({ field, row }: SeriesRowSummaryProps): ReactEl
             </Text>
           ) : null;
         })}
-      </Row>
+      </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   time: { minWidth: 48 },
-  cells: { columnGap: spacing.md, rowGap: 2, paddingTop: 2 },
+  cells: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: 2,
+    paddingTop: 2,
+  },
 });

@@ -9,8 +9,8 @@ export const goals = {
   behind_other: 'Behind · {{count}} a week to finish',
   approved_one: '{{count}} approved',
   approved_other: '{{count}} approved',
-  pending_one: '{{count}} pending',
-  pending_other: '{{count}} pending',
+  pending_one: '{{count}}\u00a0pending',
+  pending_other: '{{count}}\u00a0pending',
   metCount_one: '{{metCount}} of {{count}} goal met',
   metCount_other: '{{metCount}} of {{count}} goals met',
   empty: {

@@ -9,8 +9,8 @@ export const goals = {
   behind_other: 'Geride · haftada {{count}} gerekli',
   approved_one: '{{count}} onaylı',
   approved_other: '{{count}} onaylı',
-  pending_one: '{{count}} bekleyen',
-  pending_other: '{{count}} bekleyen',
+  pending_one: '{{count}}\u00a0bekleyen',
+  pending_other: '{{count}}\u00a0bekleyen',
   metCount_one: '{{metCount}}/{{count}} hedef tamamlandı',
   metCount_other: '{{metCount}}/{{count}} hedef tamamlandı',
   empty: {

@@ -16,13 +16,13 @@ from pinard.presets.schemas import (
     PresetRequirementResponse,
     PresetResponse,
 )
-from pinard.requirements.access import require_head
 from pinard.requirements.models import Requirement
 from pinard.requirements.schemas import Alternative, RequirementCreate, RequirementUpdate
 from pinard.requirements.service import create_requirement, update_requirement
 from pinard.templates.models import Template
 from pinard.templates.schemas import GoalRuleDefinition, TemplateWrite
 from pinard.templates.service import create_template
+from pinard.users.roles import require_role
 
 
 def load_requirements(transaction: Transaction) -> dict[str, Requirement]:
@@ -47,7 +47,7 @@ def load_form_keys(transaction: Transaction, internship_id: UUID | None) -> set[
 
 
 def describe_preset(transaction: Transaction, query: PresetQuery) -> PresetResponse:
-    require_head(transaction)
+    require_role(transaction, "head")
     if query.internship_id:
         transaction.get_row(Internship, query.internship_id)
     language = query.language or transaction.user.department_language
@@ -137,7 +137,7 @@ def validate_application(preset: Preset, request: PresetApplication) -> None:
 
 
 def apply_preset(transaction: Transaction, request: PresetApplication) -> PresetResponse:
-    require_head(transaction)
+    require_role(transaction, "head")
     preset = load_preset(request.language or transaction.user.department_language)
     validate_application(preset, request)
     # Serialises concurrent requests, so that the second finds the rows of the first.

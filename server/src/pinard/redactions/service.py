@@ -6,12 +6,12 @@ from pinard.audit.recording import record_events
 from pinard.database import Transaction
 from pinard.errors import InvalidInputError
 from pinard.redactions.schemas import RedactionCreate
-from pinard.requirements.access import require_head
 from pinard.submissions.models import Submission
 from pinard.submissions.queries import load_submissions
 from pinard.submissions.schemas import SubmissionResponse
 from pinard.templates.models import TemplateVersion
 from pinard.templates.rules import CONDITION_FIELD_TYPES
+from pinard.users.roles import require_role
 
 
 def validate_field_key(transaction: Transaction, submission: Submission, field_key: str) -> None:
@@ -31,7 +31,7 @@ def validate_field_key(transaction: Transaction, submission: Submission, field_k
 def redact_answer(
     transaction: Transaction, submission_id: UUID, request: RedactionCreate
 ) -> SubmissionResponse:
-    require_head(transaction)
+    require_role(transaction, "head")
     submission = transaction.get_row(Submission, submission_id, lock=True)
     validate_field_key(transaction, submission, request.field_key)
     if request.field_key not in submission.redacted_keys or request.should_clear_comments:

@@ -5,11 +5,6 @@ from pinard.errors import ForbiddenError
 from pinard.users.models import User
 
 
-def require_head(transaction: Transaction) -> None:
-    if transaction.user.role != "head":
-        raise ForbiddenError(f"role={transaction.user.role} cannot use a route of role=head")
-
-
 def require_visible_student(transaction: Transaction, student_id: UUID) -> None:
     if transaction.user.role == "student":
         is_visible = student_id == transaction.user.id

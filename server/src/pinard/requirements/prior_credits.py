@@ -4,9 +4,10 @@ from sqlalchemy import ColumnElement, select
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
-from pinard.requirements.access import require_head, require_visible_student
+from pinard.requirements.access import require_visible_student
 from pinard.requirements.models import PriorCredit, Requirement
 from pinard.requirements.schemas import PriorCreditCreate, PriorCreditResponse
+from pinard.users.roles import require_role
 
 
 def select_prior_credits(
@@ -52,7 +53,7 @@ def create_prior_credit(
 
 
 def delete_prior_credit(transaction: Transaction, credit_id: UUID) -> PriorCreditResponse:
-    require_head(transaction)
+    require_role(transaction, "head")
     credit = transaction.get_row(PriorCredit, credit_id)
     deleted = select_prior_credits(transaction, PriorCredit.id == credit_id)[0]
     record_credit_event(transaction, credit, "deleted")

@@ -8,7 +8,6 @@ from sqlalchemy import Row, select
 
 from pinard.database import Transaction
 from pinard.exports.csv_export import build_csv_response
-from pinard.requirements.access import require_head
 from pinard.requirements.schemas import (
     GraduationQuery,
     GraduationReport,
@@ -20,6 +19,7 @@ from pinard.requirements.service import list_requirements
 from pinard.requirements.totals import load_counts
 from pinard.schemas import Language
 from pinard.users.models import User
+from pinard.users.roles import require_role
 
 StudentRow = Row[*tuple[Any, ...]]
 
@@ -31,7 +31,7 @@ PRIOR_CREDIT_SUFFIX = {"en": "of which prior credit", "tr": "önceki kayıtlarda
 
 
 def list_active_students(transaction: Transaction) -> Sequence[StudentRow]:
-    require_head(transaction)
+    require_role(transaction, "head")
     return transaction.session.execute(
         select(User.id, User.full_name, User.student_number, User.graduation_year)
         .where(User.role == "student", User.active)

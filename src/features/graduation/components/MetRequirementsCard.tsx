@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GraduationReport } from '@/api/graduation';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +30,7 @@ export function MetRequirementsCard({ report }: { report: GraduationReport }): R
   if (rows.length === 0) return null;
   return (
     <Card title={t('graduation.metByRequirement')}>
-      <Row shouldWrap align="stretch" style={styles.grid}>
+      <View style={styles.grid}>
         {shownRows.map(({ id, title, count }) => (
           <Column key={id} gap="xs" style={isWide ? styles.wideCell : styles.cell}>
             <Row justify="space-between">
@@ -40,7 +40,7 @@ export function MetRequirementsCard({ report }: { report: GraduationReport }): R
             <ProgressBar count={count} targetCount={targetCount} />
           </Column>
         ))}
-      </Row>
+      </View>
       {shownRows.length < rows.length && (
         <Button
           variant="link"
@@ -54,7 +54,7 @@ export function MetRequirementsCard({ report }: { report: GraduationReport }): R
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: '3.5%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: '3.5%', rowGap: spacing.md },
   cell: { width: '100%' },
   wideCell: { width: '30.9%', justifyContent: 'flex-end' },
   expander: { marginVertical: -spacing.sm },

@@ -12,10 +12,8 @@ import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/domain/text';
 import { CountOfTarget } from '@/features/goals/components/CountProgressRow';
 
-const MAX_LISTED_COUNT = 2;
 const MAX_WARNING_COUNT = 2;
 const MIN_WIDTH_FOR_SIX_COLUMNS = 1320;
 
@@ -35,19 +33,19 @@ interface GraduationListRowProps {
 
 export function GraduationListRow(props: GraduationListRowProps): ReactElement {
   const { student, requirements, onPress } = props;
-  const shortfalls = requirements.flatMap(({ title, target_count, is_mandatory }, index) => {
-    const cell = student.cells[index];
-    const isShort = cell && is_mandatory && !cell.is_met;
-    return isShort ? `${title} ${cell.total_count}/${target_count}` : [];
-  });
+  const [largestShortfall] = requirements
+    .flatMap(({ title, target_count, is_mandatory }, index) => {
+      const cell = student.cells[index];
+      if (!cell || cell.is_met || !is_mandatory) return [];
+      const text = `${title} ${cell.total_count}/${target_count}`;
+      return { text, remainingCount: target_count - cell.total_count };
+    })
+    .sort((a, b) => b.remainingCount - a.remainingCount);
   return (
     <ListRow
       leading={<Avatar name={student.full_name} />}
       title={student.full_name}
-      subtitle={
-        joinDetails(...shortfalls.slice(0, MAX_LISTED_COUNT)) +
-          (shortfalls.length > MAX_LISTED_COUNT ? ' …' : '') || student.student_number
-      }
+      subtitle={largestShortfall?.text ?? student.student_number}
       trailing={<ShortCountPill student={student} />}
       onPress={onPress}
     />

@@ -52,9 +52,9 @@ async function runSoak(formCount: number) {
       const seed = Date.now();
       const simulation = await Simulation.create(seed);
       let hasCrashed = false;
-      while (simulation.submittedIds.size < FORMS_PER_ROUND) {
+      while (simulation.log.submittedIds.size < FORMS_PER_ROUND) {
         await simulation.runStep();
-        if (hasCrashed || simulation.submittedIds.size < FORMS_PER_ROUND / 2) continue;
+        if (hasCrashed || simulation.log.submittedIds.size < FORMS_PER_ROUND / 2) continue;
         hasCrashed = true;
         await simulation.runDuringUploads(round % 2 === 0 ? restartServer : restartPostgres);
         totals[round % 2 === 0 ? 'serverKillCount' : 'databaseCrashCount']++;

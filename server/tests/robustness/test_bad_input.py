@@ -1,10 +1,13 @@
 """No input gives a 5xx. Bodies are sent as ASCII JSON, which can hold NaN and lone surrogates."""
 
+import io
 import json
 from typing import get_args
+from zipfile import ZipFile
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
+from openpyxl import Workbook
 
 from pinard.templates.fields import FieldDefinition, FieldType
 from tests.support.department import BIRTH_VALUES
@@ -27,6 +30,7 @@ json_values = st.recursive(
     max_leaves=6,
 )
 
+ROSTER_TEXT = "email,full_name,student_number,internship_code\nece@example.edu,Ece,1,EBE-402\n"
 COLUMNS = [{"key": "a", "label": "A", "type": "number"}, {"key": "b", "label": "B", "type": "text"}]
 PROPERTIES_BY_TYPE = {
     "choice": {"options": ["a", "b"]},
@@ -105,3 +109,50 @@ def test_deeply_nested_json_gets_no_5xx(department):
     headers = {"Content-Type": "application/json"}
     response = department.head.request("POST", "/courses", headers=headers, content="[" * 100_000)
     assert response.status_code in (400, 422)
+
+
+def build_workbook():
+    workbook = Workbook()
+    for line in ROSTER_TEXT.splitlines():
+        workbook.active.append(line.split(","))
+    content = io.BytesIO()
+    workbook.save(content)
+    return content.getvalue()
+
+
+def overwrite_bytes(content, offset, replacement):
+    start = offset % len(content)
+    return content[:start] + replacement + content[start + len(replacement) :]
+
+
+def damage_workbook_part(index, offset, replacement):
+    """Return a valid archive in which one XML part is damaged."""
+    content = io.BytesIO()
+    with ZipFile(io.BytesIO(WORKBOOK)) as source, ZipFile(content, "w") as archive:
+        names = source.namelist()
+        for name in names:
+            part = source.read(name)
+            is_damaged = name == names[index % len(names)]
+            archive.writestr(
+                name, overwrite_bytes(part, offset, replacement) if is_damaged else part
+            )
+    return content.getvalue()
+
+
+WORKBOOK = build_workbook()
+offsets = st.integers(0, 10_000)
+roster_files = st.one_of(
+    st.binary(max_size=200),
+    st.builds(overwrite_bytes, st.just(ROSTER_TEXT.encode()), offsets, st.binary(max_size=8)),
+    st.builds(overwrite_bytes, st.just(WORKBOOK), offsets, st.binary(min_size=1, max_size=8)),
+    st.builds(damage_workbook_part, offsets, offsets, st.sampled_from([b"9", b"x", b"<", b'"'])),
+    st.text(',;"\n\r\t\x00a@', max_size=40).map(lambda rows: (ROSTER_TEXT + rows).encode()),
+)
+
+
+@settings(property_test, max_examples=400)
+@given(roster_files)
+def test_any_roster_file_gets_no_5xx(department, content):
+    files = {"file": ("roster", content)}
+    response = department.head.request("POST", "/enrol/csv?dry_run=true", files=files)
+    assert response.status_code in (200, 413, 422)

@@ -3,12 +3,14 @@ import type { Clock } from '@/domain/clock';
 
 import type { Database } from './Database';
 import { LogbookStore } from './LogbookStore';
+import { ProblemReportQueue } from './ProblemReportQueue';
 import { SubmissionQueue } from './SubmissionQueue';
 import { SyncEngine } from './SyncEngine';
 
 /** Everything that one signed-in student has on this device. */
 export interface StudentData {
   logbook: LogbookStore;
+  problemReports: ProblemReportQueue;
   syncEngine: SyncEngine;
   /** Counts drafts and queued items. */
   countUnsent(): number;
@@ -21,11 +23,15 @@ export async function openStudentData(
   clock: Clock,
 ): Promise<StudentData> {
   const logbook = await LogbookStore.open(database, userId);
-  const queues = [new SubmissionQueue(api, logbook)];
+  const problemReports = await ProblemReportQueue.open(database, userId, api);
+  const queues = [new SubmissionQueue(api, logbook), problemReports];
   return {
     logbook,
+    problemReports,
     syncEngine: new SyncEngine(api, logbook, queues, clock),
-    countUnsent: () => logbook.state.getState().localCopies.size,
+    countUnsent: () =>
+      logbook.state.getState().localCopies.size +
+      problemReports.listByStatus('draft', 'queued').length,
   };
 }
 

@@ -1,7 +1,7 @@
 /** Reads and writes the tables that hold one JSON document per user and id. */
 import type { SqliteConnection } from './Database';
 
-type DocumentTable = 'server_submissions' | 'local_submissions';
+type DocumentTable = 'server_submissions' | 'local_submissions' | 'local_problem_reports';
 
 export async function readDocuments<Document extends { id: string }>(
   connection: SqliteConnection,

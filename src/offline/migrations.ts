@@ -10,6 +10,9 @@ const MIGRATIONS = [
   CREATE TABLE local_submissions (
     user_id TEXT NOT NULL, id TEXT NOT NULL, body TEXT NOT NULL, PRIMARY KEY (user_id, id)
   );
+  CREATE TABLE local_problem_reports (
+    user_id TEXT NOT NULL, id TEXT NOT NULL, body TEXT NOT NULL, PRIMARY KEY (user_id, id)
+  );
   `,
 ];
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/feedback/Banner';
+import { joinDetails } from '@/domain/text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useStudentData } from '@/providers/studentDataContext';
@@ -10,9 +11,14 @@ import { useStudentData } from '@/providers/studentDataContext';
 export function SyncBanner(): ReactElement {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
-  const { logbook, syncEngine } = useStudentData();
+  const { logbook, problemReports, syncEngine } = useStudentData();
   const { isSyncing, error, isDeviceClockWrong } = useStore(syncEngine.status);
-  const queuedCount = useStore(logbook.state, () => logbook.listQueued().length);
+  const formCount = useStore(logbook.state, () => logbook.listQueued().length);
+  const reportCount = useStore(
+    problemReports.state,
+    () => problemReports.listByStatus('queued').length,
+  );
+  const queuedCount = formCount + reportCount;
   const hasCatalog = useStore(logbook.state, ({ catalog }) => catalog !== null);
   const action = { isLoading: isSyncing, onPress: () => void syncEngine.synchronize() };
   const isOffline = !useIsConnected() || error?.code === 'network_error';
@@ -30,7 +36,10 @@ export function SyncBanner(): ReactElement {
         <Banner
           tone="info"
           icon={error ? 'cloud-offline-outline' : 'cloud-upload-outline'}
-          title={t('sync.waiting', { count: queuedCount })}
+          title={joinDetails(
+            formCount > 0 && t('sync.waiting', { count: formCount }),
+            reportCount > 0 && t('sync.reportsWaiting', { count: reportCount }),
+          )}
           message={error && !isOffline ? describeError(error) : t('sync.savedOnDevice')}
           action={{ ...action, label: t('sync.sendNow') }}
         />

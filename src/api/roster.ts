@@ -1,0 +1,18 @@
+import type { Api } from './Api';
+import { postMultipart, type FilePart } from './multipart';
+import type { Schemas } from './types';
+
+export function enrolRows(
+  api: Api,
+  rows: Schemas['RosterRow'][],
+): Promise<Schemas['RosterResponse']> {
+  return api.post('/enrol', { rows });
+}
+
+export function enrolFromFile(
+  api: Api,
+  file: FilePart,
+  { isDryRun }: { isDryRun: boolean },
+): Promise<Schemas['RosterResponse']> {
+  return postMultipart(api, '/enrol/csv', { file }, { dry_run: isDryRun });
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from '@/components/feedback/Confirmation';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { ButtonRow, Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import type { PersonEnrollment } from '../directory';
+import { useEnrollmentStatusUpdate } from '../hooks/usePeopleMutations';
+import { AssignmentSheet } from './ConsultantSheets';
+
+const APPEARANCE_BY_STATUS = {
+  active: { tone: 'info', icon: 'play' },
+  completed: { tone: 'success', icon: 'checkmark-circle' },
+  withdrawn: { tone: 'neutral', icon: 'remove-circle' },
+} as const;
+
+export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment }): ReactElement {
+  const { internship, status, consultant_name: consultantName } = enrollment;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const requestConfirmation = useConfirmation();
+  const update = useEnrollmentStatusUpdate(enrollment.id);
+  const [isAssigning, setIsAssigning] = useState(false);
+  const closeSheet = (): void => setIsAssigning(false);
+
+  async function withdrawEnrollment(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('people.withdraw.title', { code: internship?.code }),
+      message: t('people.withdraw.message'),
+      confirmLabel: t('people.withdraw.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) update.mutate('withdrawn');
+  }
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column gap="none" shouldFill>
+          <Text variant="strong">{joinDetails(internship?.code, internship?.site_name)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {internship && formatter.formatDateRange(internship.start_date, internship.end_date)}
+          </Text>
+          <Text variant="caption" tone={consultantName ? undefined : 'warning'}>
+            {consultantName
+              ? t('home.consultant', { name: consultantName })
+              : t('people.noConsultant')}
+          </Text>
+        </Column>
+        <Pill label={t(`people.enrollmentStatus.${status}`)} {...APPEARANCE_BY_STATUS[status]} />
+      </Row>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t(consultantName ? 'people.assign.change' : 'people.assign.action')}
+          shouldGrow
+          onPress={() => setIsAssigning(true)}
+        />
+        <Button
+          variant={status === 'active' ? 'dangerOutline' : 'outline'}
+          label={t(status === 'active' ? 'people.withdraw.action' : 'people.withdraw.undo')}
+          shouldGrow
+          isLoading={update.isPending}
+          onPress={status === 'active' ? withdrawEnrollment : () => update.mutate('active')}
+        />
+      </ButtonRow>
+      {isAssigning && (
+        <AssignmentSheet enrollments={[enrollment]} onAssigned={closeSheet} onClose={closeSheet} />
+      )}
+    </Card>
+  );
+}

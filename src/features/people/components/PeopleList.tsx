@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/composite/ListRow';
+import { RecordList } from '@/components/composite/RecordList';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { joinDetails } from '@/domain/text';
+
+import { countActiveStudents, listActiveEnrollments, type Person } from '../directory';
+
+function AssignmentText({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation();
+  const enrollments = listActiveEnrollments(person);
+  const isStudent = person.role === 'student';
+  const isUnassigned = isStudent && enrollments.some(({ consultant_id }) => !consultant_id);
+  const lines = enrollments.map(({ internship, consultant_name }) =>
+    joinDetails(internship?.code, consultant_name ?? t('people.noConsultant')),
+  );
+  return (
+    <Text variant="caption" color="textSecondary" tone={isUnassigned ? 'warning' : undefined}>
+      {isStudent
+        ? lines.join('\n') || t('people.noActiveEnrollment')
+        : t('people.studentCount', { count: countActiveStudents(person) })}
+    </Text>
+  );
+}
+
+interface PeopleListProps {
+  people: Person[];
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  header: ReactNode;
+  placeholder: ReactElement;
+  onPress: (person: Person) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function PeopleList(props: PeopleListProps): ReactElement {
+  const { people, selectedIds, onPress, ...listProps } = props;
+  const { t } = useTranslation();
+  const getDetail = (person: Person): string =>
+    person.student_number ?? t(`common.roles.${person.role}`);
+  const renderCheckbox = (isChecked: boolean): ReactElement => (
+    <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} color="primary" />
+  );
+  const table = {
+    onPressRow: onPress,
+    columns: [
+      {
+        title: t('people.fullName'),
+        weight: 2,
+        renderCell: ({ full_name }: Person) => (
+          <>
+            <Avatar name={full_name} />
+            <Text variant="strong">{full_name}</Text>
+          </>
+        ),
+      },
+      { title: t('people.numberOrRole'), weight: 1.2, renderCell: getDetail },
+      { title: t('common.email'), weight: 2, renderCell: ({ email }: Person) => email },
+      {
+        title: t('people.assignment'),
+        weight: 2,
+        renderCell: (person: Person) => <AssignmentText person={person} />,
+      },
+    ],
+  };
+  return (
+    <RecordList
+      {...listProps}
+      sections={[{ items: people }]}
+      getKey={({ id }) => id}
+      table={selectedIds ? undefined : table}
+      renderRow={(person) => (
+        <ListRow
+          leading={<Avatar name={person.full_name} />}
+          title={person.full_name}
+          subtitle={getDetail(person)}
+          footnote={<AssignmentText person={person} />}
+          isChecked={selectedIds?.has(person.id)}
+          trailing={selectedIds ? renderCheckbox(selectedIds.has(person.id)) : undefined}
+          onPress={() => onPress(person)}
+        />
+      )}
+    />
+  );
+}

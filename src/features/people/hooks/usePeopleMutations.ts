@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/api/ApiError';
+import * as requests from '@/api/people';
+import { enrolRows } from '@/api/roster';
+import type { Enrollment, Schemas } from '@/api/types';
+import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
+
+import type { User } from '../directory';
+
+type Assignment = Schemas['AssignmentResponse'];
+
+const INLINE_ERROR = { isErrorShownInline: true };
+
+export function useStaffCreation(): ApiMutation<Schemas['UserCreate'], User> {
+  return useApiMutation(requests.createUser, INLINE_ERROR);
+}
+
+export function useUserUpdate(userId: string): ApiMutation<Schemas['UserUpdate'], User> {
+  return useApiMutation((api, body) => requests.updateUser(api, userId, body), INLINE_ERROR);
+}
+
+export function useUserActivation(userId: string): ApiMutation<boolean, User> {
+  const { t } = useTranslation();
+  return useApiMutation((api, active) => requests.updateUser(api, userId, { active }), {
+    successMessage: t('validation.saved'),
+  });
+}
+
+/** Enrols one student. A row error becomes an `ApiError` whose details are the row. */
+export function useStudentEnrollment(): ApiMutation<Schemas['RosterRow'], void> {
+  return useApiMutation(async (api, row) => {
+    const [result] = (await enrolRows(api, [row])).rows;
+    if (result?.error_code) throw new ApiError(result.error_code, 422, result);
+    if (result?.status === 'unchanged') throw new ApiError('already_enrolled', 409);
+  }, INLINE_ERROR);
+}
+
+export function useEnrollmentStatusUpdate(
+  enrollmentId: string,
+): ApiMutation<Enrollment['status'], Enrollment> {
+  const { t } = useTranslation();
+  return useApiMutation((api, status) => requests.updateEnrollment(api, enrollmentId, { status }), {
+    successMessage: t('validation.saved'),
+  });
+}
+
+export function useConsultantAssignment(): ApiMutation<Schemas['AssignmentRequest'], Assignment> {
+  return useApiMutation(requests.assignConsultant, INLINE_ERROR);
+}
+
+export function useEnrollmentTransfer(): ApiMutation<Schemas['TransferRequest'], Assignment> {
+  return useApiMutation(requests.transferEnrollments, INLINE_ERROR);
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/Stack';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import type { ScreenProps } from '@/navigation/types';
+
+import { RosterInstructions } from '../components/RosterInstructions';
+import { countEnrolledStudents, RosterPreview } from '../components/RosterPreview';
+import { useRosterImport } from '../hooks/useRosterImport';
+
+export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>): ReactElement {
+  const { t } = useTranslation();
+  const describeError = useErrorMessage();
+  const rosterImport = useRosterImport();
+  const { roster, error, isImported, fileName } = rosterImport;
+  const count = roster ? countEnrolledStudents(roster) : 0;
+  const errorBanner = error ? (
+    <Banner
+      tone="danger"
+      icon="alert-circle"
+      title={t(roster ? 'roster.importFailed' : 'roster.previewFailed')}
+      message={describeError(error)}
+    />
+  ) : null;
+
+  return (
+    <Screen
+      title={t('roster.title')}
+      subtitle={fileName}
+      footer={
+        <>
+          {roster && errorBanner}
+          <ButtonRow>
+            <Button
+              variant={roster ? 'outline' : 'primary'}
+              label={t(roster ? 'roster.chooseAnother' : 'roster.choose')}
+              shouldGrow={!roster}
+              isLoading={rosterImport.isReading}
+              isDisabled={rosterImport.isImporting}
+              onPress={rosterImport.chooseFile}
+            />
+            {roster && (
+              <Button
+                label={isImported ? t('common.done') : t('roster.confirm', { count })}
+                shouldGrow
+                isLoading={rosterImport.isImporting}
+                isDisabled={!isImported && count === 0}
+                onPress={isImported ? navigation.goBack : rosterImport.confirmImport}
+              />
+            )}
+          </ButtonRow>
+        </>
+      }
+    >
+      {roster ? (
+        <RosterPreview roster={roster} isImported={isImported} />
+      ) : (
+        <ScrollBody>
+          {errorBanner}
+          <RosterInstructions />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,176 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Internship } from '@/api/types';
+import {
+  ControlledDateField,
+  ControlledSelectField,
+  ControlledSwitch,
+  ControlledTextField,
+} from '@/components/composite/controlledFields';
+import { FieldRow } from '@/components/composite/FieldRow';
+import { Banner } from '@/components/feedback/Banner';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { QueryScreen } from '@/components/layout/QueryScreen';
+import { Card } from '@/components/ui/Card';
+import { joinDetails } from '@/domain/text';
+import type { ScreenProps } from '@/navigation/types';
+
+import { CourseFields } from '../components/CourseFields';
+import {
+  useCourseSave,
+  useInternshipSave,
+  useSetupOverview,
+  type InternshipFormMode,
+} from '../hooks/useSetup';
+import { buildInternshipSchema, EMPTY_COURSE, type InternshipValues } from '../schemas';
+import type { Course } from '../types';
+
+interface InternshipFormProps {
+  mode: InternshipFormMode;
+  /** The internship to edit or to copy. */
+  internship?: Internship;
+  courses: Course[];
+  onSaved: (internship: Internship) => void;
+}
+
+function buildDefaultValues({ mode, internship, courses }: InternshipFormProps): InternshipValues {
+  const edited = mode === 'edit' ? internship : undefined;
+  return {
+    course_id: internship?.course_id ?? (courses.length === 1 ? courses[0]?.id : null) ?? '',
+    course: EMPTY_COURSE,
+    site_name: internship?.site_name ?? '',
+    unit: internship?.unit ?? '',
+    code: edited?.code ?? '',
+    start_date: edited?.start_date ?? '',
+    end_date: edited?.end_date ?? '',
+    late_upload_until: edited?.late_upload_until ?? '',
+    active: edited?.active ?? true,
+  };
+}
+
+function InternshipForm(props: InternshipFormProps): ReactElement {
+  const { mode, internship, courses, onSaved } = props;
+  const { t } = useTranslation();
+  const courseSaving = useCourseSave();
+  const saving = useInternshipSave(mode, internship?.id);
+  const form = useForm<InternshipValues>({
+    resolver: (values, ...rest) =>
+      zodResolver(buildInternshipSchema(t, !values.course_id))(values, ...rest),
+    defaultValues: buildDefaultValues(props),
+  });
+  const { control } = form;
+  const courseId = useWatch({ control, name: 'course_id' });
+
+  async function saveInternship({ course, ...values }: InternshipValues): Promise<Internship> {
+    const course_id = values.course_id || (await courseSaving.mutateAsync(course)).id;
+    // If the internship is refused, the next attempt must not create the course again.
+    form.setValue('course_id', course_id);
+    return saving.mutateAsync({
+      ...values,
+      course_id,
+      late_upload_until: values.late_upload_until || null,
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t(`setup.internship.titles.${mode}`)}
+      subtitle={joinDetails(internship?.code, internship?.site_name)}
+      form={form}
+      save={saveInternship}
+      onSaved={onSaved}
+      fieldByErrorCode={{ internship_code_taken: 'code' }}
+    >
+      {mode === 'copy' && <Banner tone="info" icon="copy" title={t('setup.internship.copyHint')} />}
+      <Card>
+        {courses.length > 0 && (
+          <ControlledSelectField
+            control={control}
+            name="course_id"
+            label={t('setup.course.name')}
+            emptyLabel={t('setup.course.new')}
+            options={courses.map(({ id, code, title, term }) => ({
+              value: id,
+              label: joinDetails(code, title, term),
+            }))}
+          />
+        )}
+        {!courseId && <CourseFields control={control} />}
+      </Card>
+      <Card>
+        <ControlledTextField
+          control={control}
+          name="code"
+          label={t('setup.internship.code')}
+          hint={t('setup.internship.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <FieldRow>
+          <ControlledTextField
+            control={control}
+            name="site_name"
+            label={t('setup.internship.site')}
+          />
+          <ControlledTextField control={control} name="unit" label={t('setup.internship.unit')} />
+        </FieldRow>
+        <FieldRow>
+          <ControlledDateField
+            control={control}
+            name="start_date"
+            label={t('setup.internship.start')}
+          />
+          <ControlledDateField
+            control={control}
+            name="end_date"
+            label={t('setup.internship.end')}
+          />
+        </FieldRow>
+        <ControlledDateField
+          control={control}
+          name="late_upload_until"
+          label={t('setup.internship.lateUploadUntil')}
+          hint={t(mode === 'edit' ? 'setup.close.deadlineHint' : 'setup.internship.lateDefault')}
+        />
+        {mode === 'edit' && (
+          <ControlledSwitch
+            control={control}
+            name="active"
+            label={t('setup.active')}
+            hint={t('setup.internship.activeHint')}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function InternshipFormScreen(props: ScreenProps<'InternshipForm'>): ReactElement {
+  const { route, navigation } = props;
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('setup.internship.title')} query={useSetupOverview()}>
+      {({ courses, internships }) => {
+        const internship = internships.find(({ id }) => id === route.params?.internshipId);
+        const existingMode = route.params?.mode === 'copy' ? 'copy' : 'edit';
+        const mode = internship ? existingMode : 'create';
+        return (
+          <InternshipForm
+            key={mode}
+            mode={mode}
+            internship={internship}
+            courses={courses.filter(({ id, active }) => active || id === internship?.course_id)}
+            onSaved={({ id }) =>
+              mode === 'edit'
+                ? navigation.goBack()
+                : navigation.replace('Internship', { internshipId: id })
+            }
+          />
+        );
+      }}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,48 @@
+export const roster = {
+  title: 'Enrol students',
+  choose: 'Choose a file',
+  chooseAnother: 'Other file',
+  confirm_one: 'Enrol {{count}} student',
+  confirm_other: 'Enrol {{count}} students',
+  done_one: '{{count}} student enrolled',
+  done_other: '{{count}} students enrolled',
+  doneMessage: 'They can sign in with their e-mail address now.',
+  sample: 'Get a sample file',
+  sampleName: 'Student list',
+  previewFailed: 'This file could not be checked',
+  importFailed: 'The enrolment did not finish',
+  row: 'Row {{number}}',
+  line: 'Line {{number}} of the file',
+  noName: 'No name',
+  ignoredColumns: 'Columns not used: {{columns}}',
+  alreadyEnrolled: 'Already enrolled',
+  status: {
+    created: 'New',
+    enrolled: 'Returning',
+    unchanged: 'No change',
+    error: 'Skipped',
+  },
+  preview: {
+    skipped: 'These rows will be skipped',
+    valid: 'Ready to enrol',
+  },
+  result: {
+    skipped: 'These rows were skipped',
+    valid: 'Enrolled',
+  },
+  instructions: {
+    title: 'Enrol from a spreadsheet',
+    message:
+      'Choose an Excel (.xlsx) or CSV file with up to 500 students. The columns can be in any order. You see every row before anything is saved.',
+    required: 'Required columns',
+    optional: 'Optional columns',
+  },
+  columns: {
+    email: 'E-mail',
+    full_name: 'Full name',
+    student_number: 'Student number',
+    internship_code: 'Internship code',
+    consultant_email: 'Consultant e-mail',
+    graduation_year: 'Graduation year',
+  },
+};

@@ -1,0 +1,48 @@
+export const roster = {
+  title: 'Öğrenci kaydı',
+  choose: 'Dosya seç',
+  chooseAnother: 'Başka dosya',
+  confirm_one: '{{count}} öğrenciyi kaydet',
+  confirm_other: '{{count}} öğrenciyi kaydet',
+  done_one: '{{count}} öğrenci kaydedildi',
+  done_other: '{{count}} öğrenci kaydedildi',
+  doneMessage: 'Artık e-posta adresleriyle giriş yapabilirler.',
+  sample: 'Örnek dosyayı al',
+  sampleName: 'Öğrenci listesi',
+  previewFailed: 'Bu dosya denetlenemedi',
+  importFailed: 'Kayıt tamamlanamadı',
+  row: 'Sıra {{number}}',
+  line: 'Dosyada {{number}}. satır',
+  noName: 'Ad yok',
+  ignoredColumns: 'Kullanılmayan sütunlar: {{columns}}',
+  alreadyEnrolled: 'Zaten kayıtlı',
+  status: {
+    created: 'Yeni',
+    enrolled: 'Mevcut',
+    unchanged: 'Değişmez',
+    error: 'Atlanan',
+  },
+  preview: {
+    skipped: 'Bu satırlar atlanacak',
+    valid: 'Kayda hazır',
+  },
+  result: {
+    skipped: 'Bu satırlar atlandı',
+    valid: 'Kaydedilenler',
+  },
+  instructions: {
+    title: 'Listeden kayıt',
+    message:
+      'En çok 500 öğrencilik bir Excel (.xlsx) ya da CSV dosyası seçin. Sütunların sırası önemli değil. Kaydetmeden önce her satırı görürsünüz.',
+    required: 'Zorunlu sütunlar',
+    optional: 'İsteğe bağlı sütunlar',
+  },
+  columns: {
+    email: 'E-posta',
+    full_name: 'Adı Soyadı',
+    student_number: 'Öğrenci No',
+    internship_code: 'Staj Kodu',
+    consultant_email: 'Danışman E-posta',
+    graduation_year: 'Mezuniyet Yılı',
+  },
+};

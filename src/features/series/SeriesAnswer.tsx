@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Answers, FieldDefinition } from '@/api/types';
@@ -8,9 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { sortRows, toMinutes, toRows } from '@/domain/series';
 import { defineStyles, radii, spacing } from '@/theme';
 
+import { SeriesChart } from './SeriesChart';
 import { SeriesRowSummary } from './SeriesRowSummary';
-
-const SeriesChart = lazy(async () => ({ default: (await import('./SeriesChart')).SeriesChart }));
 
 interface SeriesAnswerProps {
   field: FieldDefinition;
@@ -44,11 +43,9 @@ export function SeriesAnswer({ field, value, previousValue }: SeriesAnswerProps)
         <Text color="textSecondary">{field.label}</Text>
         <Text variant="strong">{t('series.rowCount', { count: rows.length })}</Text>
       </Row>
-      <Suspense>
-        {plottedColumns.map((column) => (
-          <SeriesChart key={column.key} column={column} rows={timedRows} />
-        ))}
-      </Suspense>
+      {plottedColumns.map((column) => (
+        <SeriesChart key={column.key} column={column} rows={timedRows} />
+      ))}
       {plottedColumns.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('series.disclaimer')}

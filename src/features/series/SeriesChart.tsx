@@ -1,13 +1,10 @@
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
-import { VictoryChart } from 'victory-native/lib/components/victory-chart';
-import { VictoryLine } from 'victory-native/lib/components/victory-line';
-import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 
 import type { Answers } from '@/api/types';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { CHART_PADDING, useAxisStyles } from '@/components/charts/useAxisStyles';
+import { useVictory } from '@/components/charts/useVictory';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { toMinutes, toRowTime, type SeriesColumn } from '@/domain/series';
@@ -26,8 +23,9 @@ interface SeriesChartProps {
   rows: Answers[];
 }
 
-export function SeriesChart({ column, rows }: SeriesChartProps): ReactElement {
-  const { t } = useTranslation();
+function LinePlot(props: SeriesChartProps & { width: number; height: number }): ReactElement {
+  const { column, rows, ...size } = props;
+  const { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } = useVictory();
   const { primary: color } = usePalette();
   const axisStyles = useAxisStyles();
   const formatter = useFormatter();
@@ -37,38 +35,43 @@ export function SeriesChart({ column, rows }: SeriesChartProps): ReactElement {
   });
   const values = points.map(({ y }) => y);
 
-  function formatTimeTick(minutes: number, index: number, ticks: number[]): string {
+  function formatTimeTick(minutes: number, index: number, allTicks: number[]): string {
     const { date, time } = toRowTime(minutes);
-    const isNewDate = index === 0 || toRowTime(ticks[index - 1] ?? minutes).date !== date;
+    const isNewDate = index === 0 || toRowTime(allTicks[index - 1] ?? minutes).date !== date;
     return isNewDate ? `${time}\n${formatter.formatShortDate(date)}` : time;
   }
 
-  function renderChart(size: { width: number; height: number }): ReactElement {
-    const ticks = listTimeTicks(rows.map(toMinutes), Math.max(3, size.width / MIN_TICK_WIDTH - 1));
-    return (
-      <VictoryChart
-        {...size}
-        padding={PADDING}
-        domain={{ x: [ticks[0] ?? 0, ticks.at(-1) ?? 1], y: getValueDomain(column, values) }}
-      >
-        <VictoryAxis tickValues={ticks} tickFormat={formatTimeTick} style={axisStyles.horizontal} />
-        <VictoryAxis
-          dependentAxis
-          crossAxis={false}
-          tickFormat={(value: number) => formatter.formatNumber(value)}
-          style={axisStyles.vertical}
-        />
-        <VictoryLine data={points} style={{ data: { stroke: color, strokeWidth: 2 } }} />
-        <VictoryScatter data={points} size={3} style={{ data: { fill: color } }} />
-      </VictoryChart>
-    );
-  }
+  const ticks = listTimeTicks(rows.map(toMinutes), Math.max(3, size.width / MIN_TICK_WIDTH - 1));
+  return (
+    <VictoryChart
+      {...size}
+      padding={PADDING}
+      domain={{ x: [ticks[0] ?? 0, ticks.at(-1) ?? 1], y: getValueDomain(column, values) }}
+    >
+      <VictoryAxis tickValues={ticks} tickFormat={formatTimeTick} style={axisStyles.horizontal} />
+      <VictoryAxis
+        dependentAxis
+        crossAxis={false}
+        tickFormat={(value: number) => formatter.formatNumber(value)}
+        style={axisStyles.vertical}
+      />
+      <VictoryLine data={points} style={{ data: { stroke: color, strokeWidth: 2 } }} />
+      <VictoryScatter data={points} size={3} style={{ data: { fill: color } }} />
+    </VictoryChart>
+  );
+}
 
+export function SeriesChart({ column, rows }: SeriesChartProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Column gap="xs">
       <Text variant="label">{column.unit ? `${column.label} (${column.unit})` : column.label}</Text>
       <ChartFrame label={t('series.chartLabel', { label: column.label })} height={CHART_HEIGHT}>
-        {renderChart}
+        {(size) => (
+          <Suspense>
+            <LinePlot column={column} rows={rows} {...size} />
+          </Suspense>
+        )}
       </ChartFrame>
     </Column>
   );

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ControlledTextField } from '@/components/composite/controlledFields';
+import { ControlledSwitch, ControlledTextField } from '@/components/composite/controlledFields';
 import { Button } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/SelectField';
 import { ButtonRow, Column, Row } from '@/components/ui/Stack';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { SeriesColumn } from '@/domain/series';
 import { IdentifyingLabelWarning } from '@/features/privacy/IdentifyingLabelWarning';
 import { defineStyles, radii, spacing } from '@/theme';
@@ -32,11 +31,7 @@ export function SeriesColumnForm(props: SeriesColumnFormProps): ReactElement {
   });
   const values = useWatch({ control });
   const renderSwitch = (name: 'isInteger' | 'isPlotted' | 'isRequired'): ReactElement => (
-    <SwitchRow
-      label={t(`series.columns.${name}`)}
-      value={values[name] ?? false}
-      onChange={(value) => setValue(name, value)}
-    />
+    <ControlledSwitch control={control} name={name} label={t(`series.columns.${name}`)} />
   );
   return (
     <Column style={styles.form}>

@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { getOptionLabel } from '@/domain/answers';
+import { buildTextSchema } from '@/domain/inputSchemas';
 import type { SeriesColumn } from '@/domain/series';
 
 export const COLUMN_TYPES = ['number', 'choice', 'checkbox', 'text'] as const;
@@ -36,30 +37,35 @@ function areOptionsValid(options: string[]): boolean {
   return hasValidCount && options.every((option) => option.length <= MAX_OPTION_LENGTH);
 }
 
-export function buildColumnSchema(t: TFunction): z.ZodType<ColumnValues, ColumnValues> {
+function isRangeValid({ min, max }: ColumnValues): boolean {
+  return !((parseBound(min) ?? -Infinity) > (parseBound(max) ?? Infinity));
+}
+
+export function buildColumnSchema(t: TFunction): z.ZodMiniType<ColumnValues, ColumnValues> {
   const bound = z
     .string()
-    .refine((text) => Number.isFinite(parseBound(text) ?? 0), t('fields.errors.not_a_number'));
+    .check(
+      z.refine((text) => Number.isFinite(parseBound(text) ?? 0), t('fields.errors.not_a_number')),
+    );
   return z
     .object({
-      label: z.string().trim().min(1, t('fields.errors.required')),
+      label: buildTextSchema(t),
       type: z.enum(COLUMN_TYPES),
       min: bound,
       max: bound,
-      unit: z.string().trim(),
+      unit: z.string().check(z.trim()),
       options: z.string(),
       isInteger: z.boolean(),
       isPlotted: z.boolean(),
       isRequired: z.boolean(),
     })
-    .refine(({ min, max }) => !((parseBound(min) ?? -Infinity) > (parseBound(max) ?? Infinity)), {
-      path: ['max'],
-      error: t('series.columns.invalidRange'),
-    })
-    .refine(({ type, options }) => type !== 'choice' || areOptionsValid(parseOptions(options)), {
-      path: ['options'],
-      error: t('series.columns.invalidOptions'),
-    });
+    .check(
+      z.refine(isRangeValid, { path: ['max'], error: t('series.columns.invalidRange') }),
+      z.refine(({ type, options }) => type !== 'choice' || areOptionsValid(parseOptions(options)), {
+        path: ['options'],
+        error: t('series.columns.invalidOptions'),
+      }),
+    );
 }
 
 export function toColumnValues(column: SeriesColumn): ColumnValues {

@@ -29,9 +29,6 @@ export const routes: RouteDefinition[] = [
     name: 'StarterPack',
     path: 'starter-pack/:internshipId',
     roles: ['head'],
-    component: loadScreen(
-      () => import('@/features/presets/screens/StarterPackScreen'),
-      'StarterPackScreen',
-    ),
+    component: loadScreen(importScreens, 'StarterPackScreen'),
   },
 ];

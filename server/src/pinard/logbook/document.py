@@ -14,21 +14,14 @@ from reportlab.platypus import (
 )
 
 from pinard.logbook import layout
+from pinard.logbook.formatting import format_date, join_details, summarize_answers
 from pinard.logbook.labels import LABELS
 from pinard.logbook.layout import build_paragraph, build_table
 from pinard.logbook.record import ApprovedForm, InternshipRecord, LogbookRecord
 from pinard.requirements.schemas import RequirementProgress
 from pinard.schemas import Language
-from pinard.templates.formatting import format_answer, format_date
 
-# Free text is never printed, because it could identify a patient.
-DETAIL_FIELD_TYPES = ("choice", "number", "time", "checkbox")
-MAX_DETAIL_COUNT = 4
 MIN_SECTION_HEIGHT = 40 * mm
-
-
-def join_details(*parts: str | None) -> str:
-    return " · ".join(part for part in parts if part)
 
 
 class LogbookDocument:
@@ -146,21 +139,6 @@ class LogbookDocument:
         ]
         yield build_table(header, rows, [10, 19, 22, 23, 15, 11.5], number_columns=[5])
 
-    def describe_form(self, form: ApprovedForm) -> str:
-        details = []
-        for field in form.template.fields:
-            value = form.values.get(field.key)
-            is_printed = field.show_in_list and field.type in DETAIL_FIELD_TYPES
-            if not is_printed or value is None or value is False:
-                continue
-            text = format_answer(field, value, self.language)
-            if value is True:
-                text = field.label
-            elif field.type == "number" and not field.unit:
-                text = f"{field.label} {text}"
-            details.append(text)
-        return join_details(*details[:MAX_DETAIL_COUNT])
-
     def build_form_row(self, index: int, form: ApprovedForm) -> list[object]:
         requirement_numbers = [
             str(number)
@@ -171,7 +149,7 @@ class LogbookDocument:
             index,
             format_date(form.care_date, self.language),
             form.template.title,
-            self.describe_form(form),
+            summarize_answers(form.template.fields, form.values, self.language),
             ", ".join(requirement_numbers) or "–",
             form.reviewer_name,
             format_date(form.approval_date, self.language),

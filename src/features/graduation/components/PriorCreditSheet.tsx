@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +9,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { useCreatePriorCredit } from '../hooks/useStudentGraduation';
-import { buildPriorCreditSchema, type PriorCreditValues } from '../schemas';
+import { buildCountRule, buildRequiredRule } from '../inputRules';
 import { RequirementSelect } from './RequirementSelect';
 
-const EMPTY_VALUES: PriorCreditValues = { requirementId: null, creditCount: '', note: '' };
+const EMPTY_VALUES = { requirementId: null as string | null, creditCount: '', note: '' };
 
 interface PriorCreditSheetProps {
   studentId: string;
@@ -28,11 +27,12 @@ export function PriorCreditSheet(props: PriorCreditSheetProps): ReactElement {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const creation = useCreatePriorCredit(studentId);
-  const { control, handleSubmit, reset } = useForm({
-    defaultValues: EMPTY_VALUES,
-    resolver: zodResolver(buildPriorCreditSchema(t)),
+  const { control, handleSubmit, reset } = useForm({ defaultValues: EMPTY_VALUES });
+  const { field, fieldState } = useController({
+    control,
+    name: 'requirementId',
+    rules: { required: t('validation.choose') },
   });
-  const { field, fieldState } = useController({ control, name: 'requirementId' });
 
   const save = handleSubmit(({ requirementId, creditCount, note }) =>
     creation.mutate(
@@ -58,6 +58,7 @@ export function PriorCreditSheet(props: PriorCreditSheetProps): ReactElement {
       <ControlledTextField
         control={control}
         name="creditCount"
+        rules={buildCountRule(t)}
         label={t('priorCredit.count')}
         isRequired
         inputMode="numeric"
@@ -65,6 +66,7 @@ export function PriorCreditSheet(props: PriorCreditSheetProps): ReactElement {
       <ControlledTextField
         control={control}
         name="note"
+        rules={buildRequiredRule(t)}
         label={t('priorCredit.note')}
         hint={t('priorCredit.noteHint')}
         isRequired

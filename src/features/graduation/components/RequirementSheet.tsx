@@ -1,19 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Requirement } from '@/api/graduation';
-import { ControlledTextField } from '@/components/composite/controlledFields';
+import { ControlledSwitch, ControlledTextField } from '@/components/composite/controlledFields';
+import { FieldRow } from '@/components/composite/FieldRow';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { useSaveRequirement } from '../hooks/useRequirements';
-import { buildRequirementSchema, toRequirementBody, toRequirementValues } from '../schemas';
+import { buildCountRule, buildRequiredRule, isCount } from '../inputRules';
+import { toRequirementBody, toRequirementValues } from '../requirementValues';
 import { RequirementSelect } from './RequirementSelect';
 
 interface RequirementSheetProps {
@@ -29,23 +28,22 @@ export function RequirementSheet(props: RequirementSheetProps): ReactElement {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const saving = useSaveRequirement(requirement?.id, t('requirements.saved'));
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     defaultValues: toRequirementValues(requirement),
-    resolver: zodResolver(buildRequirementSchema(t)),
   });
-  const [isMandatory, isActive, otherRequirementId] = useWatch({
-    control,
-    name: ['isMandatory', 'isActive', 'otherRequirementId'],
-  });
+  const { field: other } = useController({ control, name: 'otherRequirementId' });
   const save = handleSubmit((values) =>
-    saving.mutate({ ...toRequirementBody(values), active: isActive }, { onSuccess: onSaved }),
+    saving.mutate(toRequirementBody(values), { onSuccess: onSaved }),
   );
+  const validateAlternativeCount = (text: unknown): true | string =>
+    isCount(String(text), Number(getValues('targetCount')) - 1) ||
+    t('requirements.alternative.invalidCount');
   const renderCountField = (
     name: 'targetCount' | 'alternativeCount' | 'otherCount',
+    rules = buildCountRule(t),
   ): ReactElement => (
     <ControlledTextField
-      control={control}
-      name={name}
+      {...{ control, name, rules }}
       label={t(`requirements.fields.${name}`)}
       isRequired
       inputMode="numeric"
@@ -61,6 +59,7 @@ export function RequirementSheet(props: RequirementSheetProps): ReactElement {
       <ControlledTextField
         control={control}
         name="title"
+        rules={buildRequiredRule(t)}
         label={t('requirements.fields.title')}
         isRequired
         maxLength={200}
@@ -70,26 +69,26 @@ export function RequirementSheet(props: RequirementSheetProps): ReactElement {
         label={t('requirements.alternative.label')}
         emptyLabel={t('requirements.alternative.none')}
         excludedId={requirement?.id}
-        value={otherRequirementId}
-        onChange={(id) => setValue('otherRequirementId', id)}
+        value={other.value}
+        onChange={other.onChange}
       />
-      {otherRequirementId && (
-        <Row align="flex-start">
-          <Column shouldFill>{renderCountField('alternativeCount')}</Column>
-          <Column shouldFill>{renderCountField('otherCount')}</Column>
-        </Row>
+      {other.value && (
+        <FieldRow minFieldWidth={140}>
+          {renderCountField('alternativeCount', { validate: validateAlternativeCount })}
+          {renderCountField('otherCount')}
+        </FieldRow>
       )}
-      <SwitchRow
+      <ControlledSwitch
+        control={control}
+        name="isMandatory"
         label={t('requirements.fields.isMandatory')}
-        value={isMandatory}
-        onChange={(value) => setValue('isMandatory', value)}
       />
       {requirement && (
-        <SwitchRow
+        <ControlledSwitch
+          control={control}
+          name="isActive"
           label={t('requirements.fields.isActive')}
           hint={t('requirements.activeHint')}
-          value={isActive}
-          onChange={(value) => setValue('isActive', value)}
         />
       )}
       {saving.error && <Banner tone="danger" title={describeError(saving.error)} />}

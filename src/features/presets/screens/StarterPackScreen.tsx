@@ -12,7 +12,7 @@ import { Card, RowCard } from '@/components/ui/Card';
 import { FieldError, FieldFrame } from '@/components/ui/FieldFrame';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
-import { isCount } from '@/features/graduation/schemas';
+import { isCount } from '@/features/graduation/inputRules';
 import type { ScreenProps } from '@/navigation/types';
 
 import { PresetFormRow } from '../components/PresetFormRow';
@@ -37,7 +37,7 @@ export function StarterPackScreen({ route, navigation }: ScreenProps<'StarterPac
     .filter(({ key, has_goal }) => !has_goal && linkedKeys.includes(key))
     .map((item) => ({ ...item, text: typedTargets[item.key] ?? String(item.goal_target_count) }));
   const invalidGoals = newGoals.filter(({ text }) => !isCount(text, MAX_GOAL_TARGET));
-  const targetError = t('requirements.invalidCount', { max: MAX_GOAL_TARGET });
+  const targetError = t('validation.integerRange', { min: 1, max: MAX_GOAL_TARGET });
 
   function addForms(): void {
     const body = {

@@ -10,7 +10,6 @@ export const requirements = {
   optional: 'Not mandatory',
   inactive: 'Not in use',
   activeHint: 'Switching it off hides it everywhere. Its counts are kept.',
-  invalidCount: 'Enter a whole number from 1 to {{max}}',
   fields: {
     title: 'Title',
     targetCount: 'Count needed',

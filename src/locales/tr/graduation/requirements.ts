@@ -10,7 +10,6 @@ export const requirements = {
   optional: 'Zorunlu değil',
   inactive: 'Kullanım dışı',
   activeHint: 'Kapatılırsa her yerde gizlenir. Sayıları korunur.',
-  invalidCount: '1 ile {{max}} arasında bir tam sayı girin',
   fields: {
     title: 'Başlık',
     targetCount: 'Gereken sayı',

@@ -1,0 +1,139 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+
+import { getProfile } from '@/api/auth';
+import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
+import {
+  createConsultant,
+  createDepartment,
+  enrolStudent,
+  type Department,
+} from '@tests/support/department';
+
+const mockBytesByUri = new Map<string, Uint8Array>();
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    readonly uri: string;
+    constructor(directory: string, name: string) {
+      this.uri = `${directory}/${name}`;
+    }
+    create() {
+      mockBytesByUri.set(this.uri, new Uint8Array());
+    }
+    write(bytes: Uint8Array) {
+      mockBytesByUri.set(this.uri, bytes);
+    }
+  },
+}));
+
+let department: Department;
+
+// Elif has 3 approved forms, 1 pending and 1 rejected. Gülşah has none.
+beforeEach(async () => {
+  jest.mocked(shareAsync).mockClear();
+  department = await createDepartment();
+  await enrolStudent(department.head, 'Gülşah Öztürk', department.consultant);
+  for (let index = 0; index < 3; index++) await department.approve(await department.submit());
+  await department.reject(await department.submit());
+  await department.submit({ note: '=2+3' });
+});
+
+async function readSharedFile() {
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = jest.mocked(shareAsync).mock.calls[0]!;
+  return Buffer.from(mockBytesByUri.get(uri)!).toString('utf8');
+}
+
+test('the shared report has a byte-order mark and one row per student with approved counts', async () => {
+  await launchAppAs(department.consultant);
+  await openTab('Reports');
+  await press('Export CSV');
+  const rows = (await readSharedFile())
+    .trimEnd()
+    .split('\r\n')
+    .map((line) => line.split(','));
+  expect(rows.map((cells) => [cells[0], cells.at(-1)])).toEqual([
+    ['\uFEFFName', 'Births'],
+    ['Elif Kaya', '3'],
+    ['Gülşah Öztürk', '0'],
+  ]);
+});
+
+test('the shared forms keep a formula as text', async () => {
+  await launchAppAs(department.consultant);
+  await openTab('Reports');
+  await press(/Every form with its answers/);
+  expect(await readSharedFile()).toContain(",3250,'=2+3\r\n");
+});
+
+test('student, consultant and head see the same counts', async () => {
+  await launchAppAs(department.student);
+  await openTab('Goals');
+  await expectText('3 / 20');
+  await expectText('15% · 1 pending');
+
+  screen.unmount();
+  await launchAppAs(department.consultant);
+  await openTab('Students');
+  await press(/15%/);
+  await expectText('3 / 20');
+  await expectText('15% · 1 pending');
+
+  screen.unmount();
+  await launchAppAs(department.head);
+  await openTab('Reports');
+  await press(/2 students · 3 approved · 1 pending/);
+  await expectText('3 / 40');
+  await expectText('15%');
+});
+
+test('an inactive student is listed before one who is behind schedule', async () => {
+  await launchAppAs(department.consultant);
+  await openTab('Students');
+  const notes = await screen.findAllByText(/No form for|Behind on/);
+  expect(notes).toHaveLength(2);
+  expect(notes[0]).toHaveTextContent('No form for 30 days');
+});
+
+test('a head searches the students of the department', async () => {
+  await launchAppAs(department.head);
+  await openTab('Reports');
+  await press('Students');
+  await typeInto('Search by name or number', 'gulsah');
+  await expectText('Gülşah Öztürk');
+  expect(screen.queryByText('Elif Kaya')).toBeNull();
+});
+
+test('a consultant without students sees the empty state', async () => {
+  await launchAppAs(await createConsultant(department.head, 'Berna Ak'));
+  await openTab('Students');
+  await expectText('No students assigned');
+});
+
+test('a chart has a text equivalent and a table', async () => {
+  await launchAppAs(department.head);
+  await openTab('Reports');
+  expect(await screen.findByRole('img', { name: /Approved: 3, Rejected: 1/ })).toBeOnTheScreen();
+  await press('Table');
+  await expectText('Week beginning');
+});
+
+test("a consultant's row gives her rejection rate and opens her queue", async () => {
+  await launchAppAs(department.head);
+  await openTab('Reports');
+  await press('Consultants', 'radio');
+  await press(/Rejection rate 25%/);
+  await expectText('1 waiting');
+});
+
+test('the daily summary is turned off in Profile', async () => {
+  await launchAppAs(department.consultant);
+  await press('Profile');
+  fireEvent(await screen.findByLabelText('Daily e-mail summary'), 'valueChange', false);
+  await waitFor(async () =>
+    expect(await getProfile(department.consultant.api)).toMatchObject({ is_digest_enabled: false }),
+  );
+});

@@ -20,6 +20,7 @@ export const scenes: Scene[] = [
   { name: 'reports-consultant', role: 'consultant', path: 'reports', hasStates: true },
   { name: 'reports-internships', role: 'head', path: 'reports', hasStates: true },
   { name: 'reports-consultants', role: 'head', path: 'reports?section=consultants' },
+  { name: 'reports-graduation', role: 'head', path: 'reports?section=graduation' },
   { name: 'reports-internship', role: 'head', path: findInternshipPath },
   {
     name: 'reports-weekly-table',

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { CHART_PADDING, useAxisStyles } from './useAxisStyles';
-import { useVictory } from './useVictory';
+import type { Victory } from './useVictory';
 
 const MIN_TICK_SPACING = 56;
 const MAX_BAR_WIDTH = 56;
 
 interface StackedBarChartProps {
+  victory: Victory;
   width: number;
   height: number;
   /** One label per bar. */
@@ -17,10 +18,9 @@ interface StackedBarChartProps {
   verticalLabel: string;
 }
 
-/** Needs a `Suspense` boundary above it. */
 export function StackedBarChart(props: StackedBarChartProps): ReactElement {
   const { width, height, categories, series, horizontalLabel, verticalLabel } = props;
-  const { VictoryAxis, VictoryBar, VictoryChart, VictoryStack } = useVictory();
+  const { VictoryAxis, VictoryBar, VictoryChart, VictoryStack } = props.victory;
   const axisStyles = useAxisStyles();
   const stepWidth = (width - CHART_PADDING.left - CHART_PADDING.right) / categories.length;
   const tickInterval = Math.ceil(MIN_TICK_SPACING / stepWidth);

@@ -1,13 +1,13 @@
-import { use } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-let modulePromise: Promise<typeof import('./victory')> | null = null;
+export type Victory = typeof import('./victory');
 
-/** Suspends until the chart library has loaded. */
-export function useVictory(): typeof import('./victory') {
-  return use(importVictory());
-}
-
-function importVictory(): Promise<typeof import('./victory')> {
-  // Metro's `import()` returns a thenable, and `use` needs a promise with a stable identity.
-  return (modulePromise ??= Promise.resolve(import('./victory')));
+/** Loads the chart library. On the web that is a download, which can fail like any other. */
+export function useVictory(): UseQueryResult<Victory> {
+  return useQuery({
+    queryKey: ['victory'],
+    queryFn: async () => import('./victory'),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
 }

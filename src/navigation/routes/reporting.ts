@@ -1,3 +1,5 @@
+import { useOpenProblemCount } from '@/features/help/hooks/useOpenProblemCount';
+
 import { loadScreen } from '../loadScreen';
 import type { RouteDefinition, TabDefinition } from '../types';
 
@@ -51,6 +53,7 @@ export const tabs: TabDefinition[] = [
     name: 'DepartmentReports',
     roles: ['head'],
     component: loadScreen(importReportScreens, 'DepartmentReportsScreen'),
+    useBadgeCount: useOpenProblemCount,
   },
 ];
 

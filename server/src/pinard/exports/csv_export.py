@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from io import TextIOWrapper
+from itertools import chain
 from tempfile import TemporaryFile
 from typing import IO, Any, Literal
 
@@ -19,8 +20,14 @@ ReportFormat = Literal["json", "csv"]
 # The `responses` argument of a route that can return a CSV file.
 CSV_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"text/csv": {}}}}
 
+BYTE_ORDER_MARK = "\ufeff"
 CHUNK_SIZE_BYTES = 256 * 1024
 FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
+
+
+def escape_formula(text: str) -> str:
+    """A leading apostrophe stops a spreadsheet from evaluating `text` as a formula."""
+    return f"'{text}" if text.lstrip().startswith(FORMULA_PREFIXES) else text
 
 
 @dataclass(frozen=True)
@@ -30,21 +37,25 @@ class CsvLocale:
     true_text: str
     false_text: str
 
+    def format_boolean(self, value: bool) -> str:
+        return self.true_text if value else self.false_text
+
+    def format_number(self, value: float | Decimal) -> str:
+        return str(value).removesuffix(".0").replace(".", self.decimal_separator)
+
     def format_cell(self, value: Cell) -> str:
-        if value is None:
-            return ""
-        if isinstance(value, str):
-            # A leading apostrophe stops a spreadsheet from evaluating the text as a formula.
-            return f"'{value}" if value.lstrip().startswith(FORMULA_PREFIXES) else value
-        if isinstance(value, bool):
-            return self.true_text if value else self.false_text
-        if isinstance(value, int):
-            return str(value)
-        if isinstance(value, datetime):
-            return value.isoformat(" ", "minutes")[:16]
-        if isinstance(value, date):
-            return value.isoformat()
-        return f"{Decimal(str(value)).normalize():f}".replace(".", self.decimal_separator)
+        match value:
+            case None:
+                return ""
+            case str():
+                return escape_formula(value)
+            case bool():
+                return self.format_boolean(value)
+            case datetime():
+                return f"{value:%Y-%m-%d %H:%M}"
+            case date():
+                return value.isoformat()
+        return self.format_number(value)
 
 
 CSV_LOCALES: dict[Language, CsvLocale] = {
@@ -60,21 +71,28 @@ def read_chunks(file: IO[bytes]) -> Iterator[bytes]:
             yield chunk
 
 
-def build_csv_response(
-    file_stem: str, header: Sequence[str], rows: Iterable[Iterable[Cell]], language: Language
+def stream_formatted_rows(
+    file_stem: str, rows: Iterable[Iterable[str | int | None]], locale: CsvLocale
 ) -> StreamingResponse:
     """Consume `rows` into a temporary file, and return a response that streams the file.
 
     A slow or cancelled download therefore holds no database connection. `file_stem` must be an
-    ASCII constant. A `datetime` cell is written in its own time zone.
+    ASCII constant, and users' text in `rows` must have passed through `escape_formula`.
     """
-    locale = CSV_LOCALES[language]
-    text_file = TextIOWrapper(TemporaryFile(), encoding="utf-8-sig", newline="")  # noqa: SIM115
-    writer = csv.writer(text_file, delimiter=locale.delimiter)
-    writer.writerow(map(locale.format_cell, header))
-    writer.writerows(map(locale.format_cell, row) for row in rows)
+    text_file = TextIOWrapper(TemporaryFile(), encoding="utf-8", newline="")  # noqa: SIM115
+    text_file.write(BYTE_ORDER_MARK)
+    csv.writer(text_file, delimiter=locale.delimiter).writerows(rows)
     return StreamingResponse(
         read_chunks(text_file.detach()),
         media_type="text/csv",
         headers={"Content-Disposition": f'attachment; filename="{file_stem}.csv"'},
     )
+
+
+def build_csv_response(
+    file_stem: str, header: Sequence[str], rows: Iterable[Iterable[Cell]], language: Language
+) -> StreamingResponse:
+    """Format each cell by its type. A `datetime` is written in its own time zone."""
+    locale = CSV_LOCALES[language]
+    formatted_rows = (map(locale.format_cell, row) for row in chain([header], rows))
+    return stream_formatted_rows(file_stem, formatted_rows, locale)

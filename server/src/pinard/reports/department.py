@@ -1,10 +1,10 @@
 """Figures by internship and by consultant."""
 
 from pinard.database import Transaction
-from pinard.errors import ForbiddenError
 from pinard.reports.schemas import ConsultantReportRow, InternshipReportRow, PeriodQuery
 from pinard.reports.scope import DECISION_FIGURES, execute_in_scope
 from pinard.schemas import Language
+from pinard.users.roles import require_role
 
 SELECT_INTERNSHIPS = f"""
     SELECT i.id, i.code, i.site_name, i.unit, i.term, i.start_date, i.end_date,
@@ -83,7 +83,6 @@ def list_consultant_rows(
     transaction: Transaction, query: PeriodQuery, language: Language
 ) -> list[ConsultantReportRow]:
     """List the consultant with the oldest pending submission first."""
-    if transaction.user.role != "head":
-        raise ForbiddenError(f"role={transaction.user.role} cannot report on consultants")
+    require_role(transaction, "head")
     rows = execute_in_scope(transaction, SELECT_CONSULTANTS.format(language=language), query)
     return [ConsultantReportRow.model_validate(row) for row in rows]

@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme';
 
 /** How many bars a department chart shows above its complete table. */
 export const MAX_BAR_COUNT = 5;
@@ -15,26 +16,36 @@ interface Bar extends ComponentProps<typeof ProgressBar> {
   footnote?: string;
 }
 
-/** Horizontal bars, each with its value as text. `caption` says what a bar's length measures. */
-export function BarList({ caption, bars }: { caption: string; bars: Bar[] }): ReactElement {
+interface BarListProps {
+  /** Says what the length of a bar measures. */
+  caption: string;
+  bars: Bar[];
+  columnCount?: number;
+}
+
+/** Horizontal bars, each with its value as text. */
+export function BarList({ caption, bars, columnCount = 1 }: BarListProps): ReactElement {
+  const width = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <>
-      {bars.map(({ id, label, valueText, footnote, ...barProps }) => (
-        <Column key={id} gap="xs">
-          <Row justify="space-between" align="flex-start">
-            <Text>{label}</Text>
-            <Text variant="strong" style={styles.value}>
-              {valueText}
-            </Text>
-          </Row>
-          <ProgressBar {...barProps} />
-          {footnote && (
-            <Text variant="caption" color="textSecondary">
-              {footnote}
-            </Text>
-          )}
-        </Column>
-      ))}
+      <View style={styles.grid}>
+        {bars.map(({ id, label, valueText, footnote, ...barProps }) => (
+          <Column key={id} gap="xs" style={[styles.bar, { width }]}>
+            <Row justify="space-between" align="flex-start">
+              <Text>{label}</Text>
+              <Text variant="strong" style={styles.value}>
+                {valueText}
+              </Text>
+            </Row>
+            <ProgressBar {...barProps} />
+            {footnote && (
+              <Text variant="caption" color="textSecondary">
+                {footnote}
+              </Text>
+            )}
+          </Column>
+        ))}
+      </View>{' '}
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>
@@ -42,4 +53,13 @@ export function BarList({ caption, bars }: { caption: string; bars: Bar[] }): Re
   );
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 0 } });
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.md,
+  },
+  bar: { paddingHorizontal: spacing.md, justifyContent: 'flex-end' },
+  value: { flexShrink: 0 },
+});

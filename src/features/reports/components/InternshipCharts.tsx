@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CountTile, CountTileRow } from '@/components/composite/CountTile';
 import { joinDetails } from '@/domain/text';
+import { useIsWideLayout } from '@/theme';
 
 import { useFigureText } from '../hooks/useFigureText';
 import { useReport, type Report, type ReportRow } from '../hooks/useReports';
 import { BarList } from './BarList';
-import { CardPair, ReportCard } from './ReportCard';
+import { ReportCard } from './ReportCard';
 import { WeeklyChart } from './WeeklyChart';
 
 interface InternshipChartsProps {
@@ -23,6 +24,7 @@ export function InternshipCharts({
 }: InternshipChartsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFigureText();
+  const isWide = useIsWideLayout();
   const totals = useReport('internships', { internship_id: internshipId }).query.data?.[0];
   const weeks = useReport('weekly-submissions', { internship_id: internshipId });
   return (
@@ -47,48 +49,45 @@ export function InternshipCharts({
           tone="danger"
         />
       </CountTileRow>
-      <CardPair
-        first={
-          <ReportCard
-            title={t('reports.approvedPerGoal')}
-            report={goals}
-            emptyMessage={t('goals.empty.title')}
-            exportPrefix={code}
-          >
-            {(rows) => (
-              <BarList
-                caption={t('reports.goalCaption')}
-                bars={rows.map((goal) => ({
-                  id: goal.id,
-                  label: goal.title,
-                  count: goal.approved_count,
-                  pendingCount: goal.pending_count,
-                  targetCount: goal.target_count * goal.student_count,
-                  isMet: goal.student_count > 0 && goal.met_student_count === goal.student_count,
-                  valueText: `${goal.approved_count} / ${goal.target_count * goal.student_count}`,
-                  footnote: joinDetails(
-                    t('reports.metBy', {
-                      metCount: goal.met_student_count,
-                      count: goal.student_count,
-                    }),
-                    goal.pending_count > 0 && t('goals.pending', { count: goal.pending_count }),
-                  ),
-                }))}
-              />
-            )}
-          </ReportCard>
-        }
-        second={
-          <ReportCard
-            title={t('reports.weeklyForms')}
-            report={weeks}
-            emptyMessage={t('review.noForms')}
-            exportPrefix={code}
-          >
-            {(rows) => <WeeklyChart weeks={rows} statuses={['approved', 'pending', 'rejected']} />}
-          </ReportCard>
-        }
-      />
+
+      <ReportCard
+        title={t('reports.approvedPerGoal')}
+        report={goals}
+        emptyMessage={t('goals.empty.title')}
+        exportPrefix={code}
+      >
+        {(rows) => (
+          <BarList
+            caption={t('reports.goalCaption')}
+            columnCount={isWide ? 3 : 1}
+            bars={rows.map((goal) => ({
+              id: goal.id,
+              label: goal.title,
+              count: goal.approved_count,
+              pendingCount: goal.pending_count,
+              targetCount: goal.target_count * goal.student_count,
+              isMet: goal.student_count > 0 && goal.met_student_count === goal.student_count,
+              valueText: `${goal.approved_count} / ${goal.target_count * goal.student_count}`,
+              footnote: joinDetails(
+                t('reports.metBy', {
+                  metCount: goal.met_student_count,
+                  count: goal.student_count,
+                }),
+                goal.pending_count > 0 && t('goals.pending', { count: goal.pending_count }),
+              ),
+            }))}
+          />
+        )}
+      </ReportCard>
+
+      <ReportCard
+        title={t('reports.weeklyForms')}
+        report={weeks}
+        emptyMessage={t('review.noForms')}
+        exportPrefix={code}
+      >
+        {(rows) => <WeeklyChart weeks={rows} statuses={['approved', 'pending', 'rejected']} />}
+      </ReportCard>
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { StackedBarChart } from '@/components/charts/StackedBarChart';
+import { useVictory } from '@/components/charts/useVictory';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing, usePalette } from '@/theme';
 
 const CHART_HEIGHT = 190;
+const YEAR_SUFFIX_PATTERN = / \d{4}$/;
 
 type Status = 'approved' | 'pending' | 'rejected';
 
@@ -49,7 +51,9 @@ export function WeeklyChart<Shown extends Status>({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const palette = usePalette();
-  const [isTable, setIsTable] = useState(false);
+  const { data: victory, isError } = useVictory();
+  const [isTableChosen, setIsTableChosen] = useState(false);
+  const isTable = isTableChosen || isError;
   const colors = {
     approved: palette.progressApproved,
     pending: palette.progressPending,
@@ -82,17 +86,20 @@ export function WeeklyChart<Shown extends Status>({
           height={CHART_HEIGHT}
           label={t('reports.chartSummary', { week: categories[0], totals: totals.join(', ') })}
         >
-          {(size) => (
-            <Suspense>
+          {(size) =>
+            victory ? (
               <StackedBarChart
+                victory={victory}
                 {...size}
-                categories={categories}
+                categories={categories.map((date) => date.replace(YEAR_SUFFIX_PATTERN, ''))}
                 series={series}
                 horizontalLabel={t('reports.weekBeginning')}
                 verticalLabel={t('reports.forms')}
               />
-            </Suspense>
-          )}
+            ) : (
+              <ActivityIndicator style={size} />
+            )
+          }
         </ChartFrame>
       )}
       <Row shouldWrap justify={isTable ? 'flex-end' : 'space-between'} gap="sm">
@@ -103,9 +110,10 @@ export function WeeklyChart<Shown extends Status>({
         )}
         <Button
           variant="link"
+          isDisabled={isError}
           label={t(isTable ? 'reports.showChart' : 'reports.showTable')}
           style={styles.toggle}
-          onPress={() => setIsTable(!isTable)}
+          onPress={() => setIsTableChosen(!isTable)}
         />
       </Row>
     </>

@@ -11,6 +11,7 @@ import { joinDetails } from '@/domain/text';
 import { AnswerList } from '@/features/fields/components/AnswerList';
 import { HistoryCard } from '@/features/forms/components/HistoryCard';
 import { GoalProgressRow } from '@/features/goals/components/GoalProgressRow';
+import { RedactAnswerButton } from '@/features/privacy/RedactAnswerButton';
 import { useSession } from '@/providers/sessionContext';
 import { useIsWideLayout } from '@/theme';
 
@@ -57,6 +58,7 @@ export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
       )}
       <HistoryCard history={submission.history} />
       {isHead && submission.status === 'approved' && <RevertButton submissionId={submission.id} />}
+      <RedactAnswerButton submission={submission} />
     </ScrollBody>
   );
 }

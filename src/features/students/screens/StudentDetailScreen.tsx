@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SectionHeading } from '@/components/composite/SectionHeading';
 import { QueryBoundary, QueryPlaceholder } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import type { HeaderAction } from '@/components/layout/ScreenHeader';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { joinDetails } from '@/domain/text';
+import { StudentGraduationSection } from '@/features/graduation/components/StudentGraduationSection';
 import { MissingRecord } from '@/features/reports/components/MissingRecord';
 import { useRefreshAll, useReport } from '@/features/reports/hooks/useReports';
 import { FailedDecisions } from '@/features/review/components/FailedDecisions';
@@ -55,6 +57,8 @@ export function StudentDetailScreen({
                 <QueryPlaceholder query={goals} />
               )}
               <RecentForms studentId={studentId} />
+              <SectionHeading title={t('reports.sections.graduation')} />
+              <StudentGraduationSection studentId={studentId} studentName={student.full_name} />
             </ScrollBody>
           ) : (
             <MissingRecord />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { getFilterOptions, listReportRows, type Reports } from '@/api/reports';
@@ -25,6 +26,8 @@ export function useReport<Name extends keyof Reports>(
     query: useQuery({
       queryKey: ['report', name, parameters],
       queryFn: () => listReportRows(api, name, parameters),
+      // A hidden tab stays mounted. Its reports are refetched when it is shown, not on every change.
+      subscribed: useIsFocused(),
     }),
     exportCsv: (title) =>
       exportFile({

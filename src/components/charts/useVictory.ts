@@ -1,13 +1,16 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
 
 export type Victory = typeof import('./victory');
 
 /** Loads the chart library. On the web that is a download, which can fail like any other. */
-export function useVictory(): UseQueryResult<Victory> {
-  return useQuery({
-    queryKey: ['victory'],
-    queryFn: async () => import('./victory'),
-    staleTime: 'static',
-    gcTime: Infinity,
-  });
+export const victoryQueryOptions = queryOptions({
+  queryKey: ['victory'],
+  queryFn: async (): Promise<Victory> => import('./victory'),
+  staleTime: 'static',
+  gcTime: Infinity,
+});
+
+/** Suspends until the chart library has loaded. */
+export function useVictory(): Victory {
+  return useSuspenseQuery(victoryQueryOptions).data;
 }

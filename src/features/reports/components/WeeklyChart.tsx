@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { StackedBarChart } from '@/components/charts/StackedBarChart';
-import { useVictory } from '@/components/charts/useVictory';
+import { victoryQueryOptions } from '@/components/charts/useVictory';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -51,7 +52,7 @@ export function WeeklyChart<Shown extends Status>({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const palette = usePalette();
-  const { data: victory, isError } = useVictory();
+  const { data: victory, isError } = useQuery(victoryQueryOptions);
   const [isTableChosen, setIsTableChosen] = useState(false);
   const isTable = isTableChosen || isError;
   const colors = {

@@ -1,10 +1,11 @@
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Answers } from '@/api/types';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { CHART_PADDING, useAxisStyles } from '@/components/charts/useAxisStyles';
-import { useVictory } from '@/components/charts/useVictory';
+import { useVictory, type Victory } from '@/components/charts/useVictory';
+import { Banner } from '@/components/feedback/Banner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { toMinutes, toRowTime, type SeriesColumn } from '@/domain/series';
@@ -23,9 +24,13 @@ interface SeriesChartProps {
   rows: Answers[];
 }
 
-function LinePlot(props: SeriesChartProps & { width: number; height: number }): ReactElement {
-  const { column, rows, ...size } = props;
-  const { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } = useVictory();
+interface LinePlotProps extends SeriesChartProps {
+  victory: Victory;
+  size: { width: number; height: number };
+}
+
+function LinePlot({ column, rows, victory, size }: LinePlotProps): ReactElement {
+  const { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } = victory;
   const { primary: color } = usePalette();
   const axisStyles = useAxisStyles();
   const formatter = useFormatter();
@@ -63,16 +68,18 @@ function LinePlot(props: SeriesChartProps & { width: number; height: number }): 
 
 export function SeriesChart({ column, rows }: SeriesChartProps): ReactElement {
   const { t } = useTranslation();
+  const { data: victory, error, refetch } = useVictory();
+  const retry = { label: t('common.retry'), onPress: () => void refetch() };
   return (
     <Column gap="xs">
       <Text variant="label">{column.unit ? `${column.label} (${column.unit})` : column.label}</Text>
-      <ChartFrame label={t('series.chartLabel', { label: column.label })} height={CHART_HEIGHT}>
-        {(size) => (
-          <Suspense>
-            <LinePlot column={column} rows={rows} {...size} />
-          </Suspense>
-        )}
-      </ChartFrame>
+      {error ? (
+        <Banner tone="neutral" title={t('common.loadFailed')} action={retry} />
+      ) : (
+        <ChartFrame label={t('series.chartLabel', { label: column.label })} height={CHART_HEIGHT}>
+          {(size) => (victory ? <LinePlot {...{ column, rows, victory, size }} /> : <></>)}
+        </ChartFrame>
+      )}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,19 +17,33 @@ interface SeriesColumnFormProps {
   column: SeriesColumn;
   /** Only a new column can change its type. */
   isNew: boolean;
-  onSave: (column: SeriesColumn) => void;
+  /** Called at every valid edit, so that saving the template never misses an open column. */
+  onChange: (column: SeriesColumn) => void;
+  onDone: () => void;
   onCancel: () => void;
 }
 
 export function SeriesColumnForm(props: SeriesColumnFormProps): ReactElement {
-  const { column, isNew, onSave, onCancel } = props;
+  const { column, isNew, onChange, onDone, onCancel } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control, setValue, handleSubmit } = useForm({
+  const { control, setValue, handleSubmit, subscribe } = useForm({
     defaultValues: toColumnValues(column),
     resolver: zodResolver(buildColumnSchema(t)),
   });
   const values = useWatch({ control });
+  const reportValidValues = useEffectEvent((changedValues: unknown) => {
+    const result = buildColumnSchema(t).safeParse(changedValues);
+    if (result.success) onChange(toColumn(column, result.data));
+  });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: (state) => reportValidValues(state.values),
+      }),
+    [subscribe],
+  );
   const renderSwitch = (name: 'isInteger' | 'isPlotted' | 'isRequired'): ReactElement => (
     <ControlledSwitch control={control} name={name} label={t(`series.columns.${name}`)} />
   );
@@ -85,11 +99,7 @@ export function SeriesColumnForm(props: SeriesColumnFormProps): ReactElement {
       {renderSwitch('isRequired')}
       <ButtonRow>
         <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
-        <Button
-          shouldGrow
-          label={t('series.columns.save')}
-          onPress={() => void handleSubmit((valid) => onSave(toColumn(column, valid)))()}
-        />
+        <Button shouldGrow label={t('common.done')} onPress={() => void handleSubmit(onDone)()} />
       </ButtonRow>
     </Column>
   );

@@ -17,20 +17,25 @@ const MAX_COLUMN_COUNT = 20;
 
 interface SeriesColumnsEditorProps {
   columns: SeriesColumn[];
-  /** Receives valid columns only: a column is edited apart, and passed on when it is confirmed. */
+  /** Receives valid columns only. */
   onChange: (columns: SeriesColumn[]) => void;
 }
 
 export function SeriesColumnsEditor({ columns, onChange }: SeriesColumnsEditorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [openColumn, setOpenColumn] = useState<SeriesColumn | null>(null);
-  const isNew = !columns.some(({ key }) => key === openColumn?.key);
+  // The open column as it was when it was opened, which Cancel restores.
+  const [opened, setOpened] = useState<{ column: SeriesColumn; isNew: boolean } | null>(null);
+  const isOpened = ({ key }: SeriesColumn): boolean => key === opened?.column.key;
+  const shownColumns = opened && !columns.some(isOpened) ? [...columns, opened.column] : columns;
 
-  function saveColumn(saved: SeriesColumn): void {
-    const replaced = columns.map((column) => (column.key === saved.key ? saved : column));
-    onChange(isNew ? [...columns, saved] : replaced);
-    setOpenColumn(null);
+  function replaceOpenedColumn(replacement: SeriesColumn | null): void {
+    onChange(shownColumns.flatMap((column) => (isOpened(column) ? (replacement ?? []) : column)));
+  }
+
+  function addColumn(): void {
+    const key = `column_${randomUUID().slice(0, 8)}`;
+    setOpened({ column: { key, label: '', type: 'number' }, isNew: true });
   }
 
   function moveColumnUp(column: SeriesColumn, index: number): void {
@@ -38,19 +43,22 @@ export function SeriesColumnsEditor({ columns, onChange }: SeriesColumnsEditorPr
     onChange([...others.slice(0, index - 1), column, ...others.slice(index - 1)]);
   }
 
-  const form = openColumn && (
-    <SeriesColumnForm
-      key={openColumn.key}
-      column={openColumn}
-      isNew={isNew}
-      onSave={saveColumn}
-      onCancel={() => setOpenColumn(null)}
-    />
-  );
-
   function renderColumn(column: SeriesColumn, index: number): ReactElement {
     const { key, label } = column;
-    if (form && key === openColumn.key) return form;
+    if (opened && isOpened(column)) {
+      return (
+        <SeriesColumnForm
+          key={key}
+          {...opened}
+          onChange={replaceOpenedColumn}
+          onDone={() => setOpened(null)}
+          onCancel={() => {
+            replaceOpenedColumn(opened.isNew ? null : opened.column);
+            setOpened(null);
+          }}
+        />
+      );
+    }
     return (
       <Row key={key} gap="none" style={styles.column}>
         <Column shouldFill>
@@ -62,7 +70,7 @@ export function SeriesColumnsEditor({ columns, onChange }: SeriesColumnsEditorPr
               column.is_plotted && t('series.columns.plotted'),
             )}
             trailing={null}
-            onPress={() => setOpenColumn(column)}
+            onPress={() => setOpened({ column, isNew: false })}
           />
         </Column>
         <IconButton
@@ -83,21 +91,14 @@ export function SeriesColumnsEditor({ columns, onChange }: SeriesColumnsEditorPr
   return (
     <FieldFrame label={t('series.columns.title')} hint={t('series.columns.hint')}>
       <Column gap="sm">
-        {columns.map(renderColumn)}
-        {isNew && form}
-        {!form && (
+        {shownColumns.map(renderColumn)}
+        {!opened && (
           <Button
             variant="outline"
             icon="add"
             label={t('series.columns.add')}
             isDisabled={columns.length >= MAX_COLUMN_COUNT}
-            onPress={() =>
-              setOpenColumn({
-                key: `column_${randomUUID().slice(0, 8)}`,
-                label: '',
-                type: 'number',
-              })
-            }
+            onPress={addColumn}
           />
         )}
       </Column>

@@ -17,7 +17,6 @@ export const series = {
     title: 'Recorded in each observation',
     hint: 'Every observation also has its date and time.',
     add: 'Add measurement',
-    save: 'Keep measurement',
     moveUp: 'Move {{label}} up',
     remove: 'Remove {{label}}',
     label: 'Measurement name',

@@ -17,7 +17,6 @@ export const series = {
     title: 'Her gözlemde kaydedilenler',
     hint: 'Her gözlemin ayrıca tarihi ve saati vardır.',
     add: 'Ölçüm ekle',
-    save: 'Ölçümü uygula',
     moveUp: '{{label}} ölçümünü yukarı taşı',
     remove: '{{label}} ölçümünü kaldır',
     label: 'Ölçüm adı',

@@ -1,7 +1,7 @@
 /**
  * Runs the simulation over many forms while the server is killed and PostgreSQL restarts.
  *
- * Usage: `npx tsx tests/sync/soak.ts [formCount]`. It creates its own cluster.
+ * It creates its own cluster, and runs only with `npm run test:soak`.
  */
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
@@ -13,6 +13,8 @@ import { findFreePort, waitUntilListening } from '@tests/support/testServer';
 
 import { Simulation } from './Simulation';
 
+const FORM_COUNT = 10_000;
+const TIMEOUT_MS = 3 * 3_600_000;
 const FORMS_PER_ROUND = 250;
 const IS_ROOT = process.getuid?.() === 0;
 
@@ -62,8 +64,9 @@ async function runSoak(formCount: number) {
       const result = await simulation.verify();
       totals.formCount += result.formCount;
       totals.reviewCount += result.reviewCount;
-      console.log(`seed=${seed}`, JSON.stringify(totals));
+      process.stdout.write(`seed=${seed} ${JSON.stringify(totals)}\n`);
     }
+    return totals;
   } finally {
     server?.kill('SIGKILL');
     runPostgresProgram('pg_ctl', 'stop', '-m', 'immediate');
@@ -71,4 +74,8 @@ async function runSoak(formCount: number) {
   }
 }
 
-void runSoak(Number(process.argv[2] ?? 10_000));
+test(
+  '10,000 forms survive server kills and database crashes',
+  async () => expect((await runSoak(FORM_COUNT)).formCount).toBeGreaterThanOrEqual(FORM_COUNT),
+  TIMEOUT_MS,
+);

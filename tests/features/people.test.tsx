@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Enrollment, Page } from '@/api/types';
+import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
+import {
+  buildEmail,
+  createConsultant,
+  createDepartment,
+  enrolStudent,
+  signIn,
+  type Department,
+} from '@tests/support/department';
+import { pickOption } from '@tests/support/formInputs';
+
+let department: Department;
+
+beforeEach(async () => {
+  department = await createDepartment();
+});
+
+async function openPeople() {
+  await launchAppAs(department.head);
+  await openTab('People');
+}
+
+async function openPerson(name: RegExp) {
+  await press(name);
+  await screen.findByRole('button', { name: 'Deactivate' });
+}
+
+async function listEnrollments() {
+  return (await department.head.api.get<Page<Enrollment>>('/enrollments')).items;
+}
+
+test.each([
+  ['ipek', 'İpek Yalçın'],
+  ['isik', 'Şule Işık'],
+])('a search for %s finds %s', async (search, name) => {
+  await enrolStudent(department.head, name);
+  await openPeople();
+  await typeInto('Search by name, e-mail or number', search);
+  await expectText(name);
+  expect(screen.queryByText('Elif Kaya')).toBeNull();
+});
+
+test('the list follows the alphabet, not the character codes', async () => {
+  await enrolStudent(department.head, 'Zeynep Demir');
+  await enrolStudent(department.head, 'Çağla Şahin');
+  await openPeople();
+  const names = await screen.findAllByText(/^(Zeynep Demir|Çağla Şahin|Elif Kaya)$/);
+  expect(names.map(({ props }) => props.children[0])).toEqual(['Ç', 'E', 'Z']);
+});
+
+test('the dashboard leads to assigning every student without a consultant', async () => {
+  await enrolStudent(department.head, 'Ece Tan');
+  await enrolStudent(department.head, 'Selin Öz');
+  await launchAppAs(department.head);
+  await press(/2 students have no consultant/);
+  await press('Select students');
+  await press('Select all');
+  await press('Assign (2)');
+  await pickOption('Consultant', department.consultant.profile.id);
+  await press('Assign');
+  await expectText('No consultant (0)');
+  const names = (await listEnrollments()).map((enrollment) => enrollment.consultant_name);
+  expect(names).toEqual(Array(3).fill('Ayşe Arslan'));
+});
+
+test('all students of a consultant move to another', async () => {
+  const successor = await createConsultant(department.head, 'Meryem Çelik');
+  await openPeople();
+  await press(/^Staff/, 'radio');
+  await openPerson(/Ayşe Arslan/);
+  await press('Move all students');
+  await pickOption('Consultant', successor.profile.id);
+  await press('Move');
+  await expectText('No students assigned');
+  expect(await listEnrollments()).toMatchObject([{ consultant_name: 'Meryem Çelik' }]);
+});
+
+test('a withdrawal is confirmed, and appears in the audit log', async () => {
+  await openPeople();
+  await openPerson(/Elif Kaya/);
+  await press('Withdraw');
+  await expectText('Withdraw from EBE-402?');
+  await press('Withdraw');
+  await expectText('Withdrawn');
+  await press(/Audit log/);
+  await press('Clear filters');
+  await press('Filter');
+  await pickOption('Action', 'withdrawn');
+  await press('Done');
+  await expectText('Enrolment: withdrawn');
+  expect(screen.queryByText('Course: added')).toBeNull();
+});
+
+test('a deactivated student can be reactivated', async () => {
+  await openPeople();
+  await openPerson(/Elif Kaya/);
+  await press('Deactivate');
+  await expectText('Deactivate Elif Kaya?');
+  await press('Deactivate');
+  await press('Reactivate');
+  await screen.findByRole('button', { name: 'Deactivate' });
+  expect((await signIn(department.student.profile.email)).profile.full_name).toBe('Elif Kaya');
+});
+
+test('an address in use is an error beside the field, and the other edits stay', async () => {
+  await openPeople();
+  await openPerson(/Elif Kaya/);
+  await press('Edit');
+  await typeInto('Full name', 'Elif Kaya Demir');
+  await typeInto('E-mail', department.head.profile.email);
+  await press('Save');
+  await expectText('This e-mail address is already in use.');
+  const email = buildEmail('elif');
+  await typeInto('E-mail', email);
+  await press('Save');
+  await expectText(email);
+  expect((await signIn(email)).profile.full_name).toBe('Elif Kaya Demir');
+});
+
+test('a new head can sign in', async () => {
+  const email = buildEmail('sema');
+  await openPeople();
+  await press('Add people');
+  await press(/Add a member of staff/);
+  await typeInto('Full name', 'Sema Koç');
+  await typeInto('E-mail', email);
+  await press('Head of department', 'radio');
+  await press('Save');
+  await expectText('Staff (3)');
+  expect((await signIn(email)).profile.role).toBe('head');
+});
+
+test('a new student is listed with her internship', async () => {
+  await openPeople();
+  await press('Add people');
+  await press(/Add a student/);
+  await typeInto('Full name', 'Ece Tan');
+  await typeInto('E-mail', buildEmail('ece'));
+  await typeInto('Student number', '00417');
+  await press('Enrol');
+  await expectText('EBE-402 · No consultant');
+});

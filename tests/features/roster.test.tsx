@@ -1,0 +1,60 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { Page } from '@/api/types';
+import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
+import { buildEmail, createDepartment, type Department } from '@tests/support/department';
+import { bytesByUri, enableNativeUploads } from '@tests/support/nativeUploads';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const HEADER = 'email,full_name,student_number,internship_code';
+
+let department: Department;
+
+beforeEach(async () => {
+  department = await createDepartment();
+});
+
+async function chooseRoster(lines: string[], mimeType = 'text/csv') {
+  const uri = 'file:///cache/roster';
+  const bytes = Buffer.from(lines.join('\r\n'));
+  bytesByUri.set(uri, bytes);
+  const asset = { uri, name: 'öğrenciler.csv', mimeType, size: bytes.length, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  enableNativeUploads((await launchAppAs(department.head)).network);
+  await openTab('People');
+  await press('Add people');
+  await press(/Enrol from a file/);
+  await press('Choose a file');
+}
+
+async function countStudents() {
+  return (await department.head.api.get<Page<unknown>>('/users', { role: 'student' })).items.length;
+}
+
+test('three valid rows create three users, and row 4 shows its error', async () => {
+  const emails = [buildEmail('sule'), buildEmail('ipek'), buildEmail('ece'), 'selin.example.edu'];
+  await chooseRoster([HEADER, ...emails.map((email, index) => `${email},Işık,0${index},EBE-402`)]);
+  await expectText('Row 4');
+  await expectText('“selin.example.edu” is not an e-mail address.');
+  expect(await countStudents()).toBe(1);
+  await press('Enrol 3 students');
+  await expectText('3 students enrolled');
+  expect(await countStudents()).toBe(4);
+});
+
+test('a CSV that Android reports with another media type can be picked', async () => {
+  await chooseRoster([HEADER, `${buildEmail('ece')},Ece,1,EBE-402`], 'application/vnd.ms-excel');
+  await expectText('Ready to enrol');
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type: '*/*' }));
+});
+
+test('an unknown header is named', async () => {
+  await chooseRoster([HEADER.replace('email', 'Contact'), 'ece@example.edu,Ece,1,EBE-402']);
+  await expectText(/These columns are missing: email\. Line 1 has: Contact/);
+});
+
+test('a file over the limit is refused with the limit', async () => {
+  await chooseRoster(['a'.repeat(3 * 2 ** 20)]);
+  await expectText('This is larger than the limit of 2 MB.');
+});

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Page, Template } from '@/api/types';
+import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
+import {
+  createDepartment,
+  createEmptyDepartment,
+  getDate,
+  type Department,
+} from '@tests/support/department';
+import { pickDate } from '@tests/support/formInputs';
+
+async function openInternship({ head }: Department) {
+  await launchAppAs(head);
+  await openTab('Setup');
+  await press(/EBE-402/);
+}
+
+async function openBuilder(department: Department) {
+  await openInternship(department);
+  await press(/Birth record/);
+}
+
+async function saveVersion({ head, template }: Department) {
+  await press('Save as version 2');
+  await expectText(/fields · version 2/);
+  return head.api.get<Template>(`/templates/${template.id}`);
+}
+
+test('an empty department gets a course, an internship and a goal', async () => {
+  await launchAppAs(await createEmptyDepartment());
+  await openTab('Setup');
+  await expectText('No internships set up');
+  await press('Courses', 'radio');
+  await press('Add a course');
+  await typeInto('Course title', 'Labour and birth');
+  await typeInto('Course code', 'EBE-4');
+  await typeInto('Term', 'Spring');
+  await press('Save');
+  await expectText('EBE-4 · Spring');
+  await press('Internships', 'radio');
+  await press('Add an internship');
+  await typeInto('Internship code', 'EBE-402');
+  await typeInto('Site', 'City Hospital');
+  await typeInto('Unit', 'Labour ward');
+  await pickDate('First day', getDate());
+  await pickDate('Last day', getDate(60));
+  await press('Save');
+  await press('Add a goal');
+  await typeInto('Goal title', 'Births');
+  await typeInto('Target', '20');
+  await press('Save');
+  await expectText('Target 20');
+});
+
+describe('in a department with a template', () => {
+  let department: Department;
+
+  beforeEach(async () => {
+    department = await createDepartment();
+  });
+
+  test('a last day before the first day blocks Save', async () => {
+    await openInternship(department);
+    await press('Edit');
+    await pickDate('Last day', getDate(-40));
+    await press('Save');
+    await expectText('The last day cannot be before the first.');
+  });
+
+  test('closing completes the enrollments', async () => {
+    await openInternship(department);
+    await press('Close internship');
+    await expectText('Today becomes the last day of this internship.');
+    await press('Close internship');
+    await expectText('0 students enrolled');
+    const { items } = await department.head.api.get<Page<unknown>>('/enrollments');
+    expect(items).toMatchObject([{ status: 'completed' }]);
+  });
+
+  test('renaming an option keeps its stored string', async () => {
+    await openBuilder(department);
+    await press(/^Your part/);
+    await typeInto('Option 2', 'Conducted myself');
+    expect((await saveVersion(department)).fields[1]).toMatchObject({
+      key: 'part',
+      options: ['Assisted', 'Conducted'],
+      option_labels: { Conducted: 'Conducted myself' },
+    });
+  });
+
+  test('fields are reordered and removed', async () => {
+    await openBuilder(department);
+    await press('Move Birth weight up');
+    await press(/^Note/);
+    await press('Remove Note');
+    await press('Remove');
+    await screen.findByRole('button', { name: 'Move Your part down', disabled: true });
+    const { fields } = await saveVersion(department);
+    expect(fields.map(({ key }) => key)).toEqual(['date', 'weight', 'part']);
+  });
+
+  test('an ambiguous bound blocks Save', async () => {
+    await openBuilder(department);
+    await press(/^Birth weight/);
+    await typeInto('Highest', '7.000');
+    await press('Save as version 2');
+    await expectText('Enter a number without a thousands separator.');
+  });
+
+  test('the preview validates as the form of a student does', async () => {
+    await openBuilder(department);
+    await press('Preview', 'radio');
+    await press('Try these answers');
+    await expectText('This needs an answer');
+  });
+
+  test('a rule change shows how the counts move before it is saved', async () => {
+    await department.approve(await department.submit({ part: 'Assisted' }));
+    await openBuilder(department);
+    await press(/Every approved form/);
+    await press('Your part');
+    await press('Conducted', 'checkbox');
+    await press('Done');
+    await press('Save as version 2');
+    await expectText(/Approved: 1 → 0/);
+    await press('Save and recount');
+    await expectText('4 fields · version 2');
+  });
+
+  test('Back asks before it discards edits', async () => {
+    await openBuilder(department);
+    await typeInto('Form title', 'Birth');
+    await press('Back');
+    await expectText('Discard your changes?');
+    await press('Cancel');
+    expect(screen.getByLabelText('Form title')).toHaveDisplayValue('Birth');
+  });
+
+  test('a version saved elsewhere is replaced only after a question', async () => {
+    const { head, template } = department;
+    await openBuilder(department);
+    await typeInto('Form title', 'Mine');
+    const body = {
+      internship_id: template.internship_id,
+      title: 'Theirs',
+      fields: template.fields,
+    };
+    await head.api.put(`/templates/${template.id}`, body);
+    await press('Save as version 2');
+    await press('Save as version 3');
+    await press('Replace');
+    await expectText('4 fields · version 3');
+  });
+});

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import type { Page, Schemas } from '@/api/types';
+import '@tests/support/preloadHeadScreens';
 import { expectText, launchApp, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import { createDepartment, type Department } from '@tests/support/department';
 import { bytesByUri, enableNativeUploads } from '@tests/support/nativeUploads';

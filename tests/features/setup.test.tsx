@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Page, Template } from '@/api/types';
+import '@tests/support/preloadHeadScreens';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import {
   createDepartment,

@@ -17,10 +17,7 @@ export async function pickOption(label: string, value: string) {
   await screen.findAllByLabelText(label);
   if (Platform.OS === 'ios') await press(label);
   const pickers = screen.UNSAFE_getAllByType(Picker);
-  fireEvent(
-    pickers.findLast(({ props }) => props.prompt === label)!,
-    'valueChange',
-    value,
-  );
-  if (Platform.OS === 'ios') await press('Done');
+  const picker = pickers.findLast(({ props }) => props.prompt === label)!;
+  fireEvent(picker, 'valueChange', value);
+  fireEvent(picker, 'blur');
 }

@@ -145,7 +145,7 @@ def test_unquoted_separator_is_a_row_error(department):
 
 def test_unknown_required_header_is_named(department):
     details = upload(department, encode_csv([["Contact", *HEADER[1:]], *ROWS]))["details"]
-    assert details["missing_columns"] == "email"
+    assert details["missing_columns"] == ["email"]
     assert "Contact" in details["found_headers"]
 
 

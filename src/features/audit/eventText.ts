@@ -18,7 +18,7 @@ export function describeSubject(t: TFunction, event: AuditEvent): string {
     .map((column) => t(`audit.columns.${column}` as 'audit.columns.title', { defaultValue: '' }))
     .filter(Boolean);
   return joinDetails(
-    event.student_name,
+    event.student_id !== event.actor_id && event.student_name,
     event.entity_name,
     columnNames.join(', '),
     version !== undefined && t('setup.version', { version }),

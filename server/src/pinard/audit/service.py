@@ -2,7 +2,7 @@ from datetime import datetime, time, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Case, Select, case, select
+from sqlalchemy import Case, Select, Uuid, case, select
 
 from pinard.audit.models import AuditEvent
 from pinard.audit.schemas import AuditEventResponse, AuditQuery
@@ -13,7 +13,7 @@ from pinard.goals.models import Goal
 from pinard.internships.models import Internship
 from pinard.pagination import fetch_page
 from pinard.problem_reports.models import ProblemReport
-from pinard.requirements.models import PriorCredit, Requirement
+from pinard.requirements.models import Requirement
 from pinard.schemas import Page
 from pinard.submissions.models import Submission
 from pinard.templates.models import Template, TemplateVersion
@@ -55,7 +55,8 @@ ENTITY_NAME = build_entity_lookup(
 STUDENT_ID = build_entity_lookup(
     submission=select(Submission.student_id).where(Submission.id == ENTITY_ID),
     enrollment=select(Enrollment.student_id).where(Enrollment.id == ENTITY_ID),
-    prior_credit=select(PriorCredit.student_id).where(PriorCredit.id == ENTITY_ID),
+    # The event names the student, because a prior credit can be deleted.
+    prior_credit=select(AuditEvent.details["student_id"].as_string().cast(Uuid)),
     problem_report=select(ProblemReport.reporter_id).where(ProblemReport.id == ENTITY_ID),
 )
 

@@ -1,6 +1,4 @@
-from datetime import datetime, time, timedelta
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
 
@@ -9,12 +7,12 @@ from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
 from pinard.internships.models import Internship
 from pinard.problem_reports.models import ProblemReport
+from pinard.submissions.filters import build_filter_conditions
 from pinard.submissions.models import Submission
 from pinard.templates.models import Template
 from pinard.users.models import User
 from pinard.users.roles import require_role
 
-OVERDUE_AGE = timedelta(days=7)
 LONGEST_QUEUE_COUNT = 3
 
 
@@ -44,14 +42,13 @@ def build_totals_query() -> Select[*tuple[Any, ...]]:
 
 def build_queues_query(transaction: Transaction) -> Select[*tuple[Any, ...]]:
     """Select one row per consultant with pending submissions, and one for those without any."""
-    timezone = ZoneInfo(transaction.user.department_timezone)
-    overdue_before = datetime.combine(transaction.today - OVERDUE_AGE, time.min, timezone)
+    is_overdue = build_filter_conditions(transaction)["overdue"]
     return (
         select(
             Enrollment.consultant_id,
             User.full_name.label("consultant_name"),
             func.count().label("pending_count"),
-            func.count().filter(Submission.submitted_at < overdue_before).label("overdue_count"),
+            func.count().filter(is_overdue).label("overdue_count"),
             func.min(Submission.submitted_at).label("oldest_submitted_at"),
         )
         .select_from(Submission)

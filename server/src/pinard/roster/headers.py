@@ -86,7 +86,7 @@ def require_columns(header: Header) -> None:
     columns = set(header.index_by_column)
     if {"first_name", "last_name"} <= columns:
         columns.add("full_name")
-    missing_columns = ", ".join(column for column in REQUIRED_COLUMNS if column not in columns)
+    missing_columns = [column for column in REQUIRED_COLUMNS if column not in columns]
     if missing_columns:
         found_headers = ", ".join(cell for cell in header.cells if cell)[:500]
         raise RosterFileError(

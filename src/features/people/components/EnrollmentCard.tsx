@@ -5,7 +5,7 @@ import { useConfirmation } from '@/components/feedback/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
-import { ButtonRow, Column, Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -55,21 +55,19 @@ export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment })
         </Column>
         <Pill label={t(`people.enrollmentStatus.${status}`)} {...APPEARANCE_BY_STATUS[status]} />
       </Row>
-      <ButtonRow>
+      <Row shouldWrap justify="space-between" gap="none">
         <Button
-          variant="outline"
+          variant="link"
           label={t(consultantName ? 'people.assign.change' : 'people.assign.action')}
-          shouldGrow
           onPress={() => setIsAssigning(true)}
         />
         <Button
-          variant={status === 'active' ? 'dangerOutline' : 'outline'}
+          variant="link"
           label={t(status === 'active' ? 'people.withdraw.action' : 'people.withdraw.undo')}
-          shouldGrow
           isLoading={update.isPending}
           onPress={status === 'active' ? withdrawEnrollment : () => update.mutate('active')}
         />
-      </ButtonRow>
+      </Row>
       {isAssigning && (
         <AssignmentSheet enrollments={[enrollment]} onAssigned={closeSheet} onClose={closeSheet} />
       )}

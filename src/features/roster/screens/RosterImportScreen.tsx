@@ -1,6 +1,8 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError, toApiError } from '@/api/ApiError';
 import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -13,6 +15,13 @@ import { RosterInstructions } from '../components/RosterInstructions';
 import { countEnrolledStudents, RosterPreview } from '../components/RosterPreview';
 import { useRosterImport } from '../hooks/useRosterImport';
 
+/** Names the missing columns as the instructions below the message do. */
+function translateMissingColumns(t: TFunction, error: ApiError): ApiError {
+  const columns = error.details.missing_columns as 'email'[] | undefined;
+  const missing_columns = columns?.map((column) => t(`roster.columns.${column}`)).join(', ');
+  return new ApiError(error.code, error.status, { ...error.details, missing_columns });
+}
+
 export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>): ReactElement {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
@@ -24,7 +33,7 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>):
       tone="danger"
       icon="alert-circle"
       title={t(roster ? 'roster.importFailed' : 'roster.previewFailed')}
-      message={describeError(error)}
+      message={describeError(translateMissingColumns(t, toApiError(error)))}
     />
   ) : null;
 

@@ -1,7 +1,7 @@
 export const builder = {
   newForm: 'New form',
   formTitle: 'Form title',
-  formTitleExample: 'Birth record',
+  formTitleExample: 'e.g. Birth record',
   activeHint: 'Students cannot start an inactive form. Sent ones stay.',
   saveVersion: 'Save as version {{version}}',
   keepsVersion: 'Earlier forms keep version {{version}}',

@@ -1,7 +1,7 @@
 export const setup = {
   title: 'Setup',
   subtitle: 'Courses, internships, goals and forms',
-  requirements: 'Graduation requirements',
+  requirements: 'Graduation',
   active: 'Active',
   goals: 'Goals',
   forms: 'Forms',
@@ -43,9 +43,9 @@ export const setup = {
     code: 'Course code',
     term: 'Term',
     examples: {
-      title: 'Labour and birth',
-      code: 'MID-4',
-      term: 'Spring',
+      title: 'e.g. Labour and birth',
+      code: 'e.g. MID-4',
+      term: 'e.g. Spring',
     },
     activeHint: 'An inactive course is not offered for new internships.',
   },
@@ -75,9 +75,9 @@ export const setup = {
     action: 'Close internship',
     title: 'Close {{code}}?',
     message_one:
-      '{{count}} enrolment is completed, and no new form can be started. Waiting forms can still be reviewed.',
+      '{{count}} enrolment will be completed, and no new form can be started. Waiting forms can still be reviewed.',
     message_other:
-      '{{count}} enrolments are completed, and no new form can be started. Waiting forms can still be reviewed.',
+      '{{count}} enrolments will be completed, and no new form can be started. Waiting forms can still be reviewed.',
     endsToday: 'Today becomes the last day of this internship.',
     deadlineHint: 'Forms started in time can be sent until this day.',
     done: 'Internship closed',
@@ -86,7 +86,7 @@ export const setup = {
     add: 'Add a goal',
     edit: 'Edit goal',
     title: 'Goal title',
-    example: 'Births conducted',
+    example: 'e.g. Births conducted',
     target: 'Target',
     targetHint: 'Approved forms that each student needs.',
     targetValue: 'Target {{target}}',

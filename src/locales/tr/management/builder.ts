@@ -1,7 +1,7 @@
 export const builder = {
   newForm: 'Yeni form',
   formTitle: 'Form adı',
-  formTitleExample: 'Doğum kaydı',
+  formTitleExample: 'Örn. Doğum kaydı',
   activeHint: 'Öğrenciler pasif formu başlatamaz. Gönderilenler saklanır.',
   saveVersion: 'Sürüm {{version}} olarak kaydet',
   keepsVersion: 'Eski formlar sürüm {{version}} ile kalır',

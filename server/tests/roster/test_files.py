@@ -58,7 +58,7 @@ EQUIVALENT_FILES = {
     "repeated_header": encode_csv([HEADER, ROWS[0], HEADER, *ROWS[1:]]),
     "typed_headers": encode_csv(
         [[" E-mail ", "Full Name", "Student Number", "INTERNSHIP CODE"]]
-        + [[f"{email.upper()} ", *cells] for email, *cells in ROWS]
+        + [[f"{email.upper()} ", name, number, code.lower()] for email, name, number, code in ROWS]
     ),
     "turkish_reordered": encode_csv([TURKISH_HEADER] + [["1", *row[::-1]] for row in ROWS]),
     "split_name": encode_csv(

@@ -9,7 +9,7 @@ from pinard.roster.schemas import MAX_ROSTER_ROWS, Roster, RosterRow, RowErrorCo
 from pinard.roster.tables import MAX_HEADER_LINE_NUMBER, build_row_limit_error, read_table
 from pinard.schemas import normalize_line
 
-INVISIBLE_CHARACTERS = re.compile("[\x00\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+INVISIBLE_CHARACTERS = re.compile("[\x00\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 # The two ways to keep the zeros of a number in a spreadsheet: `="00417"` and `'00417`.
 TEXT_MARKER = re.compile(r"""^(?:="(.*)"|'(\d+))$""")
 DAMAGED_NUMBER = re.compile(
@@ -22,8 +22,8 @@ DAMAGED_NUMBER = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
-# Letters that a wrong encoding has replaced or split in two, or an error value.
-DAMAGED_NAME = re.compile("[?\ufffd]|[ÃÄÅ][\x80-\xbfŸž–‡œ]|^#")
+# Letters that a wrong encoding has replaced or split, control characters, or an error value.
+DAMAGED_NAME = re.compile("[?\ufffd\x01-\x1f]|[ÃÄÅ][\x80-\xbfŸž–‡œ]|^#")
 
 
 def clean_cell(cell: str) -> str:

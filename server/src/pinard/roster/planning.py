@@ -44,7 +44,7 @@ class RosterPlan:
     """The department's state, plus the rows accepted so far."""
 
     user_by_email: dict[str, User]
-    internship_id_by_code: dict[str, UUID]
+    internship_by_code_key: dict[str, Internship]
     enrollment_keys: set[tuple[UUID, UUID]]
     taken_emails: set[str]
     taken_student_numbers: set[str | None]
@@ -53,9 +53,7 @@ class RosterPlan:
     new_enrollments: list[dict[str, Any]] = field(default_factory=list)
 
     def add_row(self, row: ValidRow) -> Literal["created", "enrolled", "unchanged"]:
-        internship_id = self.internship_id_by_code.get(fold_code(row.internship_code))
-        if internship_id is None:
-            raise RowError("unknown_internship")
+        internship_id = self.get_internship(row).id
         consultant_id = self._find_consultant_id(row.consultant_email)
         known_student = self._find_student(row)
         student = known_student or self._add_student(row)
@@ -74,6 +72,12 @@ class RosterPlan:
             }
         )
         return "enrolled" if known_student else "created"
+
+    def get_internship(self, row: ValidRow) -> Internship:
+        internship = self.internship_by_code_key.get(fold_code(row.internship_code))
+        if internship is None:
+            raise RowError("unknown_internship")
+        return internship
 
     def _find_consultant_id(self, email: str | None) -> UUID | None:
         if email is None:
@@ -117,7 +121,7 @@ def start_plan(transaction: Transaction, emails: Sequence[str]) -> RosterPlan:
     enrollments = session.execute(select(Enrollment.student_id, Enrollment.internship_id))
     return RosterPlan(
         user_by_email={user.email: user for user in users},
-        internship_id_by_code={internship.code_key: internship.id for internship in internships},
+        internship_by_code_key={internship.code_key: internship for internship in internships},
         enrollment_keys={(row.student_id, row.internship_id) for row in enrollments},
         taken_emails=taken_emails,
         taken_student_numbers={user.student_number for user in users},

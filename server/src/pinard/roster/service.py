@@ -42,6 +42,7 @@ def enrol_students(transaction: Transaction, roster: Roster, *, dry_run: bool) -
     for line_number, valid_row in valid_rows.items():
         try:
             statuses[line_number] = plan.add_row(valid_row)
+            valid_row.internship_code = plan.get_internship(valid_row).code
         except RowError as error:
             error_codes[line_number] = error.code
     if not dry_run:

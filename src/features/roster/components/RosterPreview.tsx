@@ -43,7 +43,9 @@ function PreviewRow({ row }: { row: RosterRow }): ReactElement {
       <ListRow
         leading={<Pill tone="danger" label={t('roster.row', { number: row.row_number })} />}
         title={row.full_name || row.email || t('roster.noName')}
-        subtitle={describeError(new ApiError(row.error_code, 422, row))}
+        subtitle={
+          row.email ? describeError(new ApiError(row.error_code, 422, row)) : t('roster.noEmail')
+        }
         footnote={
           <Text variant="caption" color="textSecondary">
             {t('roster.line', { number: row.line_number })}

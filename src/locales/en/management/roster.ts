@@ -13,6 +13,7 @@ export const roster = {
   importFailed: 'The enrolment did not finish',
   row: 'Row {{number}}',
   line: 'Line {{number}} of the file',
+  noEmail: 'The e-mail address is missing.',
   noName: 'No name',
   ignoredColumns: 'Columns not used: {{columns}}',
   alreadyEnrolled: 'Already enrolled',

@@ -13,6 +13,7 @@ export const roster = {
   importFailed: 'Kayıt tamamlanamadı',
   row: 'Sıra {{number}}',
   line: 'Dosyada {{number}}. satır',
+  noEmail: 'E-posta adresi eksik.',
   noName: 'Ad yok',
   ignoredColumns: 'Kullanılmayan sütunlar: {{columns}}',
   alreadyEnrolled: 'Zaten kayıtlı',

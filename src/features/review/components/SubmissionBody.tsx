@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import type { SubmissionDetail } from '@/api/types';
 import { ListRow } from '@/components/composite/ListRow';
@@ -7,6 +8,7 @@ import { StatusPill } from '@/components/composite/StatusPill';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowCard } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Stack';
 import { joinDetails } from '@/domain/text';
 import { AnswerList } from '@/features/fields/components/AnswerList';
 import { HistoryCard } from '@/features/forms/components/HistoryCard';
@@ -29,9 +31,12 @@ export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
   const navigation = useNavigation();
   const isHead = useSession().profile.role === 'head';
   const isWide = useIsWideLayout();
+  const scrollView = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [submission.id]);
   return (
-    // The key scrolls the next submission to its top.
-    <ScrollBody key={submission.id} onRefresh={onRefresh}>
+    <ScrollBody ref={scrollView} onRefresh={onRefresh}>
       {header}
       <RowCard>
         <ListRow
@@ -57,8 +62,12 @@ export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
         </RowCard>
       )}
       <HistoryCard history={submission.history} />
-      {isHead && submission.status === 'approved' && <RevertButton submissionId={submission.id} />}
-      <RedactAnswerButton submission={submission} />
+      {isHead && (
+        <Column key={submission.id}>
+          {submission.status === 'approved' && <RevertButton submissionId={submission.id} />}
+          <RedactAnswerButton submission={submission} />
+        </Column>
+      )}
     </ScrollBody>
   );
 }

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import type { Api } from '@/api/Api';
 import type { SubmissionSummary } from '@/api/types';
@@ -18,6 +19,10 @@ function getDecisionLog(api: Api): DecisionLog {
   return log;
 }
 
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
 interface Decisions {
   decisions: DecisionById;
   /** Approves, or rejects with a reason. Returns false if every submission is already decided. */
@@ -30,6 +35,8 @@ export function useDecisions(): Decisions {
   const log = getDecisionLog(useSession().api);
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
+  // Rendering the hidden queue would delay the next form. It catches up when it is focused.
+  const subscribe = useIsFocused() ? log.state.subscribe : skipSubscription;
 
   async function send(submissions: SubmissionSummary[], reason: string | null): Promise<void> {
     const outcomes = await log.send(submissions, reason);
@@ -46,7 +53,7 @@ export function useDecisions(): Decisions {
   }
 
   return {
-    decisions: useStore(log.state),
+    decisions: useSyncExternalStore(subscribe, log.state.getState),
     decide(submissions, rejectionReason) {
       const undecided = submissions.filter((item) => !isDecided(log.state.getState(), item));
       if (undecided.length > 0) void send(undecided, rejectionReason);

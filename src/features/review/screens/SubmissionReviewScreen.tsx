@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDetail } from '@/api/types';
@@ -39,10 +39,12 @@ function SubmissionFrame({ query, subtitle, footer }: SubmissionFrameProps): Rea
 
 function QueuedSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>): ReactElement {
   const { t } = useTranslation();
-  const query = useSubmissionDetail(route.params.submissionId);
+  // State, because a change of route parameters would render every navigator and screen again.
+  const [submissionId, setSubmissionId] = useState(route.params.submissionId);
+  const query = useSubmissionDetail(submissionId);
   const queue = useReviewQueue(route.params);
-  const cursor = useQueueCursor(queue, query.data, (submissionId) =>
-    submissionId ? navigation.setParams({ submissionId }) : navigation.goBack(),
+  const cursor = useQueueCursor(queue, query.data, (nextId) =>
+    nextId ? setSubmissionId(nextId) : navigation.goBack(),
   );
   return (
     <SubmissionFrame
@@ -78,7 +80,7 @@ function SingleSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>
 
 export function SubmissionReviewScreen(props: ScreenProps<'SubmissionReview'>): ReactElement {
   return props.route.params.source === 'queue' ? (
-    <QueuedSubmission {...props} />
+    <QueuedSubmission key={props.route.params.submissionId} {...props} />
   ) : (
     <SingleSubmission {...props} />
   );

@@ -46,7 +46,9 @@ def build_formatter(field: StoredField, locale: CsvLocale) -> AnswerFormatter:
         case "checkbox":
             return locale.format_boolean
         case "choice":
-            return lambda option: escape_formula(labels[option])
+            return {option: escape_formula(label) for option, label in labels.items()}.__getitem__
+        case "date" | "time":
+            return str
         case "multi_choice":
             return lambda options: escape_formula(" | ".join(labels[option] for option in options))
         case "series":

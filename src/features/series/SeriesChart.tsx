@@ -1,10 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Answers } from '@/api/types';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { CHART_PADDING, useAxisStyles } from '@/components/charts/useAxisStyles';
-import { useVictory, type Victory } from '@/components/charts/useVictory';
+import { victoryQueryOptions, type Victory } from '@/components/charts/useVictory';
 import { Banner } from '@/components/feedback/Banner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -68,7 +69,7 @@ function LinePlot({ column, rows, victory, size }: LinePlotProps): ReactElement 
 
 export function SeriesChart({ column, rows }: SeriesChartProps): ReactElement {
   const { t } = useTranslation();
-  const { data: victory, error, refetch } = useVictory();
+  const { data: victory, error, refetch } = useQuery(victoryQueryOptions);
   const retry = { label: t('common.retry'), onPress: () => void refetch() };
   return (
     <Column gap="xs">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   GRADUATION_REPORT_PATH,
@@ -7,9 +8,10 @@ import {
   type GraduationReport,
 } from '@/api/graduation';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { Chip, ChipBar } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { useFileExport } from '@/hooks/useFileExport';
+import { spacing, useIsWideLayout } from '@/theme';
 
 interface GraduationFiltersProps {
   report: GraduationReport;
@@ -20,11 +22,13 @@ interface GraduationFiltersProps {
 export function GraduationFilters({ report, onChange }: GraduationFiltersProps): ReactElement {
   const { t } = useTranslation();
   const { exportFile, isExporting } = useFileExport();
+  const isWide = useIsWideLayout();
+  const Container = isWide ? Row : Column;
   const selectedYear = report.graduation_year;
   return (
-    <Row shouldWrap justify="space-between" gap="xs">
-      <Column style={{ flexShrink: 1 }}>
-        <ChipGroup>
+    <Container gap="none">
+      <Column shouldFill={isWide}>
+        <ChipBar>
           {[...report.graduation_years, null].map((year) => (
             <Chip
               key={year}
@@ -33,10 +37,11 @@ export function GraduationFilters({ report, onChange }: GraduationFiltersProps):
               onPress={() => onChange({ graduation_year: year })}
             />
           ))}
-        </ChipGroup>
+        </ChipBar>
       </Column>
       <Button
         variant="link"
+        style={!isWide && styles.phoneExport}
         icon="download-outline"
         label={t('graduation.export')}
         isLoading={isExporting}
@@ -49,6 +54,10 @@ export function GraduationFilters({ report, onChange }: GraduationFiltersProps):
           })
         }
       />
-    </Row>
+    </Container>
   );
 }
+
+const styles = StyleSheet.create({
+  phoneExport: { alignSelf: 'flex-end', marginBottom: -spacing.sm },
+});

@@ -25,7 +25,7 @@ def create_request_engine(database_url: str) -> Engine:
     return create_engine(
         database_url,
         connect_args={
-            "options": "-c role=pinard_anonymous -c jit=off -c timezone=UTC",
+            "options": "-c role=pinard_anonymous -c jit=off -c timezone=UTC -c work_mem=32MB",
             # A database host that stops answering gives an error instead of a hung request.
             "tcp_user_timeout": 10_000,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

@@ -28,7 +28,9 @@ def resubmitted_upload(department):
     return upload
 
 
-@pytest.mark.parametrize("table", ["submissions", "submission_revisions", "reviews"])
+@pytest.mark.parametrize(
+    "table", ["submissions", "submission_revisions", "submission_counts", "reviews"]
+)
 def test_only_owner_assigned_consultant_and_head_read_a_record(
     department, other_department, resubmitted_upload, connect_as, table
 ):
@@ -75,6 +77,7 @@ def test_consultant_cannot_change_answers(department, connect_as):
         "DELETE FROM audit_events",
         "UPDATE audit_events SET action = 'x'",
         "DELETE FROM submissions",
+        "UPDATE submission_counts SET approved_count = 40",
         "UPDATE template_versions SET title = 'x'",
     ],
 )

@@ -34,13 +34,7 @@ class Submission(DepartmentRow):
             "id",
             postgresql_where=text("status = 'pending'"),
         ),
-        # Covers counting, including the columns that the row policies read.
-        Index(
-            None,
-            "enrollment_id",
-            "submitted_at",
-            postgresql_include=["department_id", "student_id", "status", "goal_ids"],
-        ),
+        Index(None, "enrollment_id", "submitted_at"),
     )
 
     enrollment_id: Mapped[UUID]
@@ -75,3 +69,20 @@ class SubmissionRevision(Base):
     student_id: Mapped[UUID] = mapped_column(index=True)
     values: Mapped[dict[str, Any]]
     submitted_at: Mapped[datetime]
+
+
+class SubmissionCount(Base):
+    """Submissions per enrollment and set of matched goals. Every total is a sum over this table.
+
+    Only the triggers of `counting.sql` write it, in the transaction that changes a submission.
+    """
+
+    __tablename__ = "submission_counts"
+
+    enrollment_id: Mapped[UUID] = mapped_column(primary_key=True)
+    goal_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), primary_key=True)
+    department_id: Mapped[UUID]
+    student_id: Mapped[UUID] = mapped_column(index=True)
+    approved_count: Mapped[int]
+    pending_count: Mapped[int]
+    rejected_count: Mapped[int]

@@ -459,7 +459,6 @@ def upgrade() -> None:
         "submissions",
         ["enrollment_id", "submitted_at"],
         unique=False,
-        postgresql_include=["department_id", "student_id", "status", "goal_ids"],
     )
     op.create_index(
         "ix_submissions_pending",
@@ -538,4 +537,18 @@ def upgrade() -> None:
         "submission_revisions",
         ["student_id"],
         unique=False,
+    )
+    op.create_table(
+        "submission_counts",
+        sa.Column("enrollment_id", sa.Uuid(), nullable=False),
+        sa.Column("goal_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=False),
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("approved_count", sa.Integer(), nullable=False),
+        sa.Column("pending_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("enrollment_id", "goal_ids", name=op.f("pk_submission_counts")),
+    )
+    op.create_index(
+        op.f("ix_submission_counts_student_id"), "submission_counts", ["student_id"], unique=False
     )

@@ -4,7 +4,9 @@ DO $$
 DECLARE
     table_name text;
 BEGIN
-    FOREACH table_name IN ARRAY ARRAY['submissions', 'submission_revisions', 'reviews'] LOOP
+    FOREACH table_name IN ARRAY
+        ARRAY['submissions', 'submission_revisions', 'submission_counts', 'reviews']
+    LOOP
         EXECUTE format($policies$
             GRANT SELECT ON %1$I TO pinard_student, pinard_consultant, pinard_head;
             CREATE POLICY student_read ON %1$I FOR SELECT TO pinard_student

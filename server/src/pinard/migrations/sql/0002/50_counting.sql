@@ -11,12 +11,10 @@ BEGIN
 END
 $$;
 
--- `submissions.goal_ids` stores the match, so that counting reads no answers. The two triggers
--- lock the template, shared and exclusive, so that an upload cannot miss a concurrent rule change.
+-- `submissions.goal_ids` stores the match, so that counting reads no answers.
 CREATE FUNCTION set_submission_goal_ids() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    PERFORM pg_advisory_xact_lock_shared(hashtextextended(NEW.template_id::text, 0));
     NEW.goal_ids := match_goal_ids(NEW.template_id, NEW."values");
     RETURN NEW;
 END
@@ -30,7 +28,9 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     changed_template_id uuid := coalesce(NEW.template_id, OLD.template_id);
 BEGIN
-    PERFORM lock_key(changed_template_id::text);
+    -- Waits for uploads and reviews and holds off new ones, so that none misses the new rule or
+    -- deadlocks with the update below. Reads continue.
+    LOCK TABLE submissions IN EXCLUSIVE MODE;
     UPDATE submissions SET goal_ids = match_goal_ids(template_id, "values")
     WHERE template_id = changed_template_id AND goal_ids <> match_goal_ids(template_id, "values");
     RETURN NULL;
@@ -40,14 +40,43 @@ $$;
 CREATE TRIGGER rematch_template_submissions AFTER INSERT OR DELETE ON goal_rules
 FOR EACH ROW EXECUTE FUNCTION rematch_template_submissions();
 
--- Submissions per enrollment and set of matched goals. Every total is a sum over this view.
-CREATE VIEW submission_counts WITH (security_invoker) AS
-SELECT department_id, student_id, enrollment_id, goal_ids,
-    count(*) FILTER (WHERE status = 'approved') AS approved_count,
-    count(*) FILTER (WHERE status = 'pending') AS pending_count,
-    count(*) FILTER (WHERE status = 'rejected') AS rejected_count
-FROM submissions
-GROUP BY department_id, student_id, enrollment_id, goal_ids;
+-- Adds `changed_rows` to `submission_counts`, or subtracts them when the argument is -1.
+CREATE FUNCTION update_submission_counts() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    sign integer := TG_ARGV[0];
+BEGIN
+    -- One lock per student, taken in order, so that uploads and reviews cannot deadlock here.
+    PERFORM lock_key('counts:' || student_id)
+    FROM (SELECT DISTINCT student_id FROM changed_rows ORDER BY student_id) AS students;
+
+    INSERT INTO submission_counts AS counts (department_id, student_id, enrollment_id, goal_ids,
+        approved_count, pending_count, rejected_count)
+    SELECT department_id, student_id, enrollment_id, goal_ids,
+        sign * count(*) FILTER (WHERE status = 'approved'),
+        sign * count(*) FILTER (WHERE status = 'pending'),
+        sign * count(*) FILTER (WHERE status = 'rejected')
+    FROM changed_rows
+    GROUP BY department_id, student_id, enrollment_id, goal_ids
+    ON CONFLICT (enrollment_id, goal_ids) DO UPDATE
+    SET approved_count = counts.approved_count + excluded.approved_count,
+        pending_count = counts.pending_count + excluded.pending_count,
+        rejected_count = counts.rejected_count + excluded.rejected_count;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER count_inserted_rows AFTER INSERT ON submissions
+REFERENCING NEW TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('1');
+
+CREATE TRIGGER count_updated_rows AFTER UPDATE ON submissions
+REFERENCING NEW TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('1');
+
+CREATE TRIGGER discount_replaced_rows AFTER UPDATE ON submissions
+REFERENCING OLD TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('-1');
 
 CREATE VIEW goal_progress WITH (security_invoker) AS
 SELECT p.id, e.internship_id, p.requirement_id, e.id AS enrollment_id, e.student_id, p.title,
@@ -81,4 +110,4 @@ LATERAL (
     OFFSET 0
 ) AS p;
 
-GRANT SELECT ON submission_counts, goal_progress TO pinard_student, pinard_consultant, pinard_head;
+GRANT SELECT ON goal_progress TO pinard_student, pinard_consultant, pinard_head;

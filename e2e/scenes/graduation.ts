@@ -1,7 +1,8 @@
-import type { Page, SubmissionSummary } from '@/api/types';
+import type { Page, SubmissionSummary, Template } from '@/api/types';
 import type { Account } from '@tests/support/department';
 
 import { getScreen, press, typeInto } from '../support/actions';
+import { findSubmissionId } from './student';
 import type { Scene, SceneContext } from './types';
 
 async function findFirstId({ api }: Account, path: string) {
@@ -55,6 +56,48 @@ export const scenes: Scene[] = [
     prepare: (context) => scrollToText(context, 'Dilatation (cm)'),
   },
   { name: 'graduation-report', role: 'head', path: 'graduation', hasStates: true },
+  {
+    name: 'student-graduation',
+    role: 'head',
+    path: 'graduation',
+    async prepare(context) {
+      await press(context.page, /Elif Kaya/);
+      await scrollToText(context, context.text.priorCredit.title);
+    },
+  },
+  {
+    name: 'prior-credit-sheet',
+    role: 'head',
+    path: 'graduation',
+    async prepare({ page, text }) {
+      await press(page, /Elif Kaya/);
+      await press(page, text.priorCredit.add);
+      await press(page, text.common.save);
+    },
+  },
+  {
+    name: 'redaction-sheet',
+    role: 'head',
+    path: async (account) => `submissions/${await findSubmissionId(account, 'rejected')}`,
+    async prepare({ page, text }) {
+      await press(page, text.privacy.redact.open);
+      await page.getByRole('combobox').selectOption('supervisor');
+    },
+  },
+  {
+    name: 'series-builder',
+    role: 'head',
+    async path({ api }) {
+      const { items } = await api.get<Page<Template>>('/templates');
+      return `internships/${items.find((item) => item.preset_key === 'labour')?.internship_id}`;
+    },
+    async prepare({ page }) {
+      await press(page, /Labour follow-up/);
+      for (const label of ['Observations', 'Dilatation']) {
+        await getScreen(page).getByText(label, { exact: true }).first().click();
+      }
+    },
+  },
   { name: 'requirements', role: 'head', path: 'requirements', hasStates: true },
   {
     name: 'requirement-sheet',

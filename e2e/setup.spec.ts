@@ -70,6 +70,21 @@ test('a head sets up an empty department, and the student sees the template', as
   await expectText(student, /0% · 1\spending/);
 });
 
+test('the starter pack leads from an empty department to a form for the student', async ({
+  openApp,
+}) => {
+  const head = await openApp(await createEmptyDepartment());
+  await createFirstInternship(head);
+  await press(head, /Midwifery starter pack/);
+  await head.getByRole('checkbox', { name: /Birth record/ }).click();
+  await press(head, 'Add 1 form');
+  await expectText(head, /fields · version 1/);
+
+  const student = await openApp(await addStudent(head));
+  await startForm(student);
+  await expectText(student, 'Conducted');
+});
+
 test('a roster with three valid rows and a bad e-mail creates three users', async ({
   department,
   openApp,

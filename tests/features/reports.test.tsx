@@ -113,10 +113,11 @@ test('a consultant without students sees the empty state', async () => {
   await expectText('No students assigned');
 });
 
-test('a chart has a text equivalent and a table', async () => {
+test('a chart has labelled axes, a text equivalent and a table', async () => {
   await launchAppAs(department.head);
   await openTab('Reports');
   expect(await screen.findByRole('img', { name: /Approved: 3, Rejected: 1/ })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.UNSAFE_getAllByProps({ content: 'Forms' })).not.toEqual([]));
   await press('Table');
   await expectText('Week beginning');
 });

@@ -4,6 +4,9 @@ import pytest
 
 from pinard.digests.service import send_digests
 from pinard.errors import UnavailableError
+from tests.support.network import find_free_port
+from tests.support.production import build_environment, run_pinard
+from tests.support.smtp import run_smtp_server
 from tests.support.stand_ins import RecordingMailer
 
 
@@ -78,3 +81,12 @@ def test_failed_delivery_is_retried_by_the_next_run(client, department, clock, r
     settings = client.app.state.resources.settings
     assert asyncio.run(send_digests(settings, FailingMailer(), clock())).failed_count == 1
     assert set(run_digests()) == {"ayse"}
+
+
+def test_command_delivers_by_smtp(department, database_url):
+    department.submit()
+    port = find_free_port()
+    with run_smtp_server(port) as inbox:
+        result = run_pinard(build_environment(database_url, port), "send-digests")
+    assert result.returncode == 0, result.stderr
+    assert "ayse@example.edu" in [message["To"] for message in inbox.messages]

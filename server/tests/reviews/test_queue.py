@@ -39,3 +39,11 @@ def test_summary_counts_only_the_visible_pending_submissions(department):
     department.submit(department.other_student)
     summary = department.consultant.get("/reviews/summary")
     assert (summary["pending_count"], summary["resubmitted_count"]) == (1, 1)
+
+
+def test_late_filter_selects_uploads_after_the_end_date(department, clock):
+    department.submit()
+    department.head.patch(f"/internships/{department.internship['id']}", {"end_date": "2027-03-12"})
+    clock.advance(days=1)
+    late_upload = department.submit()
+    assert list_queue_ids(department.consultant, filter="late") == [late_upload["id"]]

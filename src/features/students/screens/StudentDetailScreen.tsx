@@ -11,9 +11,11 @@ import { StudentGraduationSection } from '@/features/graduation/components/Stude
 import { MissingRecord } from '@/features/reports/components/MissingRecord';
 import { useRefreshAll, useReport } from '@/features/reports/hooks/useReports';
 import { FailedDecisions } from '@/features/review/components/FailedDecisions';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import { useSession } from '@/providers/sessionContext';
 
+import type { StudentProgress } from '../attention';
 import { EnrollmentGoals } from '../components/EnrollmentGoals';
 import { RecentForms } from '../components/RecentForms';
 import { useStudentGoals } from '../hooks/useStudentGoals';
@@ -29,6 +31,20 @@ export function StudentDetailScreen({
   const { query } = useReport('students', { student_id: studentId });
   const goals = useStudentGoals(studentId);
   const student = query.data?.[0];
+  const today = useFormatter().getToday();
+  // The rows are latest first. If every internship has ended, the latest one counts as current.
+  const currentCount = (query.data ?? []).reduce(
+    (count, { end_date }, index) => (end_date >= today ? index + 1 : count),
+    1,
+  );
+  const renderEnrollments = (enrollments: StudentProgress[]): ReactElement[] =>
+    enrollments.map((enrollment) => (
+      <EnrollmentGoals
+        key={enrollment.enrollment_id}
+        enrollment={enrollment}
+        goals={goals.data ?? []}
+      />
+    ));
   const manageAction: HeaderAction = {
     icon: 'create-outline',
     label: t('students.manage'),
@@ -46,19 +62,17 @@ export function StudentDetailScreen({
             <ScrollBody onRefresh={refreshAll}>
               <FailedDecisions />
               {goals.data ? (
-                enrollments.map((enrollment) => (
-                  <EnrollmentGoals
-                    key={enrollment.enrollment_id}
-                    enrollment={enrollment}
-                    goals={goals.data}
-                  />
-                ))
+                renderEnrollments(enrollments.slice(0, currentCount))
               ) : (
                 <QueryPlaceholder query={goals} />
               )}
               <RecentForms studentId={studentId} />
               <SectionHeading title={t('reports.sections.graduation')} />
               <StudentGraduationSection studentId={studentId} studentName={student.full_name} />
+              {enrollments.length > currentCount && (
+                <SectionHeading title={t('students.earlierInternships')} />
+              )}
+              {renderEnrollments(enrollments.slice(currentCount))}
             </ScrollBody>
           ) : (
             <MissingRecord />

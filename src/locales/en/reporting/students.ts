@@ -17,6 +17,7 @@ export const students = {
   goalsMet: 'Goals met',
   lastForm: 'Last form',
   progress: 'Progress',
+  earlierInternships: 'Earlier internships',
   recentForms: 'Recent forms',
   manage: 'Edit student',
   empty: {

@@ -17,6 +17,7 @@ export const students = {
   goalsMet: 'Tamamlanan hedef',
   lastForm: 'Son form',
   progress: 'İlerleme',
+  earlierInternships: 'Önceki stajlar',
   recentForms: 'Son formlar',
   manage: 'Öğrenciyi düzenle',
   empty: {

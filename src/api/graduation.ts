@@ -1,24 +1,16 @@
 import type { Api } from './Api';
 import type { Page, QueryParameters, Schemas, Submission } from './types';
 
-export type Requirement = Schemas['RequirementResponse'];
-export type RequirementProgress = Schemas['RequirementProgress'];
-export type PriorCredit = Schemas['PriorCreditResponse'];
-export type GraduationReport = Schemas['GraduationReport'];
-export type GraduationRow = Schemas['GraduationRow'];
-export type GraduationQuery = QueryParameters<'get_graduation_report'>;
-export type Preset = Schemas['PresetResponse'];
-
 export const GRADUATION_REPORT_PATH = '/reports/graduation';
 
-export async function listRequirements(api: Api): Promise<Requirement[]> {
-  return (await api.get<Page<Requirement>>('/requirements')).items;
+export async function listRequirements(api: Api): Promise<Schemas['RequirementResponse'][]> {
+  return (await api.get<Page<Schemas['RequirementResponse']>>('/requirements')).items;
 }
 
 export function createRequirement(
   api: Api,
   body: Schemas['RequirementCreate'],
-): Promise<Requirement> {
+): Promise<Schemas['RequirementResponse']> {
   return api.post('/requirements', body);
 }
 
@@ -26,7 +18,7 @@ export function updateRequirement(
   api: Api,
   requirementId: string,
   body: Schemas['RequirementUpdate'],
-): Promise<Requirement> {
+): Promise<Schemas['RequirementResponse']> {
   return api.patch(`/requirements/${requirementId}`, body);
 }
 
@@ -37,28 +29,39 @@ export function getStudentPath(studentId: string, resource: string): string {
 export async function listRequirementProgress(
   api: Api,
   studentId: string,
-): Promise<RequirementProgress[]> {
+): Promise<Schemas['RequirementProgress'][]> {
   const path = getStudentPath(studentId, 'requirements');
-  return (await api.get<Page<RequirementProgress>>(path)).items;
+  return (await api.get<Page<Schemas['RequirementProgress']>>(path)).items;
 }
 
-export async function listPriorCredits(api: Api, studentId: string): Promise<PriorCredit[]> {
-  return (await api.get<Page<PriorCredit>>(getStudentPath(studentId, 'prior-credits'))).items;
+export async function listPriorCredits(
+  api: Api,
+  studentId: string,
+): Promise<Schemas['PriorCreditResponse'][]> {
+  return (
+    await api.get<Page<Schemas['PriorCreditResponse']>>(getStudentPath(studentId, 'prior-credits'))
+  ).items;
 }
 
 export function createPriorCredit(
   api: Api,
   studentId: string,
   body: Schemas['PriorCreditCreate'],
-): Promise<PriorCredit> {
+): Promise<Schemas['PriorCreditResponse']> {
   return api.post(getStudentPath(studentId, 'prior-credits'), body);
 }
 
-export function deletePriorCredit(api: Api, creditId: string): Promise<PriorCredit> {
+export function deletePriorCredit(
+  api: Api,
+  creditId: string,
+): Promise<Schemas['PriorCreditResponse']> {
   return api.delete(`/prior-credits/${creditId}`);
 }
 
-export function getGraduationReport(api: Api, query: GraduationQuery): Promise<GraduationReport> {
+export function getGraduationReport(
+  api: Api,
+  query: QueryParameters<'get_graduation_report'>,
+): Promise<Schemas['GraduationReport']> {
   return api.get(GRADUATION_REPORT_PATH, query);
 }
 
@@ -66,11 +69,17 @@ export function getGraduationSummary(api: Api): Promise<Schemas['GraduationSumma
   return api.get(`${GRADUATION_REPORT_PATH}/summary`);
 }
 
-export function getPreset(api: Api, query: QueryParameters<'get_preset'>): Promise<Preset> {
+export function getPreset(
+  api: Api,
+  query: QueryParameters<'get_preset'>,
+): Promise<Schemas['PresetResponse']> {
   return api.get('/presets/midwifery', query);
 }
 
-export function applyPreset(api: Api, body: Schemas['PresetApplication']): Promise<Preset> {
+export function applyPreset(
+  api: Api,
+  body: Schemas['PresetApplication'],
+): Promise<Schemas['PresetResponse']> {
   return api.post('/presets/midwifery', body);
 }
 

@@ -1,5 +1,6 @@
-import type { Requirement } from '@/api/graduation';
 import type { Schemas } from '@/api/types';
+
+import type { Requirement } from './types';
 
 export interface RequirementValues {
   title: string;

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  GRADUATION_REPORT_PATH,
-  type GraduationQuery,
-  type GraduationReport,
-} from '@/api/graduation';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
-import { useFileExport } from '@/hooks/useFileExport';
 import { spacing, useIsWideLayout } from '@/theme';
+
+import { useGraduationExport } from '../hooks/useExports';
+import type { GraduationQuery, GraduationReport } from '../types';
 
 interface GraduationFiltersProps {
   report: GraduationReport;
@@ -21,7 +18,7 @@ interface GraduationFiltersProps {
 /** The graduation year of the report, and the export of that year. */
 export function GraduationFilters({ report, onChange }: GraduationFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const { exportFile, isExporting } = useFileExport();
+  const { exportReport, isExporting } = useGraduationExport();
   const isWide = useIsWideLayout();
   const Container = isWide ? Row : Column;
   const selectedYear = report.graduation_year;
@@ -45,14 +42,7 @@ export function GraduationFilters({ report, onChange }: GraduationFiltersProps):
         icon="download-outline"
         label={t('graduation.export')}
         isLoading={isExporting}
-        onPress={() =>
-          exportFile({
-            path: GRADUATION_REPORT_PATH,
-            query: { graduation_year: selectedYear, format: 'csv' },
-            title: `${t('graduation.title')} ${selectedYear ?? t('common.all')}`,
-            extension: 'csv',
-          })
-        }
+        onPress={() => exportReport(selectedYear)}
       />
     </Container>
   );

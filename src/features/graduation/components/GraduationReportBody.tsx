@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { GraduationQuery, GraduationRow } from '@/api/graduation';
 import { RecordList } from '@/components/composite/RecordList';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
@@ -16,6 +15,7 @@ import { useGraduationReport } from '../hooks/useGraduationReport';
 import { GraduationFilters } from './GraduationFilters';
 import { GraduationListRow, useGraduationTable } from './graduationRows';
 import { MetRequirementsCard } from './MetRequirementsCard';
+import type { GraduationQuery, GraduationRow } from '../types';
 
 /** The students by requirement, those who lack the most first. `header` scrolls with the list. */
 export function GraduationReportBody({ header }: { header?: ReactNode }): ReactElement {

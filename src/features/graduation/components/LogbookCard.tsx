@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStudentPath } from '@/api/graduation';
 import type { Language } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ButtonRow } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFileExport } from '@/hooks/useFileExport';
+
+import { useLogbookExport } from '../hooks/useExports';
 
 interface LogbookProps {
   studentId: string;
@@ -17,7 +17,7 @@ interface LogbookProps {
 function LogbookButton(props: LogbookProps & { language: Language }): ReactElement {
   const { studentId, studentName, language } = props;
   const { t } = useTranslation();
-  const { exportFile, isExporting } = useFileExport();
+  const { exportLogbook, isExporting } = useLogbookExport(studentId, studentName);
   return (
     <Button
       shouldGrow
@@ -25,14 +25,7 @@ function LogbookButton(props: LogbookProps & { language: Language }): ReactEleme
       icon="download-outline"
       label={t(`graduation.logbook.download.${language}`)}
       isLoading={isExporting}
-      onPress={() =>
-        exportFile({
-          path: getStudentPath(studentId, 'logbook'),
-          query: { language },
-          title: `${t('graduation.logbook.title')} ${studentName} ${language}`,
-          extension: 'pdf',
-        })
-      }
+      onPress={() => exportLogbook(language)}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { GraduationReport } from '@/api/graduation';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,6 +9,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { CountOfTarget } from '@/features/goals/components/CountProgressRow';
 import { spacing, useIsWideLayout } from '@/theme';
+
+import type { GraduationReport } from '../types';
 
 const COLLAPSED_ROW_COUNT = 3;
 

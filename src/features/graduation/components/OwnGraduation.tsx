@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RequirementProgress } from '@/api/graduation';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { ProgressHero } from '@/features/goals/components/ProgressHero';
 import { useSession } from '@/providers/sessionContext';
 
 import { LogbookCard } from './LogbookCard';
 import { RequirementTotals } from './RequirementTotals';
+import type { RequirementProgress } from '../types';
 
 interface OwnGraduationProps {
   requirements: RequirementProgress[];

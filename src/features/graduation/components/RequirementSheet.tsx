@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Requirement } from '@/api/graduation';
 import { ControlledSwitch, ControlledTextField } from '@/components/composite/controlledFields';
 import { FieldRow } from '@/components/composite/FieldRow';
 import { Banner } from '@/components/feedback/Banner';
@@ -14,6 +13,7 @@ import { useSaveRequirement } from '../hooks/useRequirements';
 import { buildCountRule, buildRequiredRule, isCount } from '../inputRules';
 import { toRequirementBody, toRequirementValues } from '../requirementValues';
 import { RequirementSelect } from './RequirementSelect';
+import type { Requirement } from '../types';
 
 interface RequirementSheetProps {
   /** Null creates a requirement. */

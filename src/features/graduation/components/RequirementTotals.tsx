@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RequirementProgress } from '@/api/graduation';
 import { RowCard } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { CountProgressRow } from '@/features/goals/components/CountProgressRow';
+
+import type { RequirementProgress } from '../types';
 
 function RemainderPill({ requirement }: { requirement: RequirementProgress }): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PriorCredit } from '@/api/graduation';
 import { ListRow } from '@/components/composite/ListRow';
 import { SectionHeading } from '@/components/composite/SectionHeading';
 import { Banner } from '@/components/feedback/Banner';
@@ -18,6 +17,7 @@ import { useDeletePriorCredit, useStudentGraduation } from '../hooks/useStudentG
 import { LogbookCard } from './LogbookCard';
 import { PriorCreditSheet } from './PriorCreditSheet';
 import { RequirementTotals } from './RequirementTotals';
+import type { PriorCredit } from '../types';
 
 interface StudentGraduationSectionProps {
   studentId: string;

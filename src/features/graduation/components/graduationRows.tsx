@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import type { GraduationRow, Requirement } from '@/api/graduation';
 import { ListRow } from '@/components/composite/ListRow';
 import type { TableColumn } from '@/components/composite/TableRow';
 import { Avatar } from '@/components/ui/Avatar';
@@ -13,6 +12,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { CountOfTarget } from '@/features/goals/components/CountProgressRow';
+
+import type { GraduationRow, Requirement } from '../types';
 
 const MAX_WARNING_COUNT = 2;
 const MIN_WIDTH_FOR_SIX_COLUMNS = 1320;

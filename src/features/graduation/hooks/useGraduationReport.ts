@@ -1,7 +1,9 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getGraduationReport, type GraduationQuery, type GraduationReport } from '@/api/graduation';
+import { getGraduationReport } from '@/api/graduation';
 import { useSession } from '@/providers/sessionContext';
+
+import type { GraduationQuery, GraduationReport } from '../types';
 
 export function useGraduationReport(query: GraduationQuery): UseQueryResult<GraduationReport> {
   const { api } = useSession();

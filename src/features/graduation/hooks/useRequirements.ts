@@ -1,14 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import {
-  createRequirement,
-  listRequirements,
-  updateRequirement,
-  type Requirement,
-} from '@/api/graduation';
+import { createRequirement, listRequirements, updateRequirement } from '@/api/graduation';
 import type { Schemas } from '@/api/types';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { useSession } from '@/providers/sessionContext';
+
+import type { Requirement } from '../types';
 
 export function useRequirements(): UseQueryResult<Requirement[]> {
   const { api } = useSession();

@@ -6,12 +6,12 @@ import {
   deletePriorCredit,
   listPriorCredits,
   listRequirementProgress,
-  type PriorCredit,
-  type RequirementProgress,
 } from '@/api/graduation';
 import type { Schemas } from '@/api/types';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { useSession } from '@/providers/sessionContext';
+
+import type { PriorCredit, RequirementProgress } from '../types';
 
 interface StudentGraduation {
   requirements: RequirementProgress[];

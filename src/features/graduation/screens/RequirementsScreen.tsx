@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Requirement } from '@/api/graduation';
 import { ListRow } from '@/components/composite/ListRow';
 import { RecordList } from '@/components/composite/RecordList';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
@@ -13,6 +12,7 @@ import { useApplyPreset } from '@/features/presets/hooks/usePreset';
 
 import { RequirementSheet } from '../components/RequirementSheet';
 import { useRequirements } from '../hooks/useRequirements';
+import type { Requirement } from '../types';
 
 export function RequirementsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Preset } from '@/api/graduation';
 import { ListRow } from '@/components/composite/ListRow';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { joinDetails } from '@/domain/text';
+import type { Preset } from '@/features/graduation/types';
 
 interface PresetFormRowProps {
   form: Preset['forms'][number];

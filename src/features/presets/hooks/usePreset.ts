@@ -1,9 +1,10 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { applyPreset, getPreset, type Preset } from '@/api/graduation';
+import { applyPreset, getPreset } from '@/api/graduation';
 import type { Language, Schemas } from '@/api/types';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { useSession } from '@/providers/sessionContext';
+import type { Preset } from '@/features/graduation/types';
 
 /** Without `language`, the pack is in the department's language. */
 export function usePreset(internshipId: string, language?: Language): UseQueryResult<Preset> {

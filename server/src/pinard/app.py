@@ -53,7 +53,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     engine = create_request_engine(settings.database_url)
     app.state.resources = Resources(settings, engine, mailer, clock)
     app.state.event_hub = EventHub(settings.database_url)
-    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)

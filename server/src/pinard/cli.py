@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import gc
 import json
 import sys
 
@@ -17,7 +18,7 @@ from pinard.digests.service import send_digests
 from pinard.errors import ApiError
 from pinard.log_format import LOG_CONFIG
 from pinard.mail import SmtpMailer
-from pinard.migrations.runner import is_schema_current, migrate_database
+from pinard.migrations.runner import create_roles, is_schema_current, migrate_database
 from pinard.settings import DatabaseSettings, Settings
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -25,12 +26,20 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 def create_production_app() -> FastAPI:
     settings = Settings()
-    return create_app(settings, SmtpMailer(settings), get_system_time)
+    app = create_app(settings, SmtpMailer(settings), get_system_time)
+    # Objects from start-up live forever; without this, every full collection scans them again.
+    gc.freeze()
+    return app
 
 
 def run_migrate(_: argparse.Namespace) -> None:
     migrate_database(DatabaseSettings().database_url)
     print("The database schema is current.")
+
+
+def run_create_roles(_: argparse.Namespace) -> None:
+    create_roles(DatabaseSettings().database_url)
+    print("The database roles exist.")
 
 
 def require_current_schema(database_url: str) -> None:
@@ -81,6 +90,9 @@ def build_parser() -> argparse.ArgumentParser:
 
     migrate = commands.add_parser("migrate", help="create the roles and upgrade the schema")
     migrate.set_defaults(run=run_migrate)
+
+    roles = commands.add_parser("create-roles", help="create only the roles, before a restore")
+    roles.set_defaults(run=run_create_roles)
 
     department = commands.add_parser("create-department", help="create a department and its head")
     department.add_argument("--name", required=True)

@@ -1,14 +1,16 @@
 import re
+from contextlib import suppress
 from uuid import uuid4
 
 import psycopg
 import pytest
+from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
 from pinard.app import create_api, create_app
 from pinard.migrations.runner import migrate_database
 from pinard.models import Base
-from tests.access.matrix import READERS, REQUESTS, REVIEWERS
+from tests.access.matrix import READERS, REQUESTS, REVIEWERS, USERS
 from tests.access.scenario import PRIVATE_TEXT, Scenario
 from tests.support.cluster import run_cluster
 from tests.support.databases import build_settings
@@ -30,6 +32,12 @@ def matrix_client(request):
         app = create_app(build_settings(database_url), RecordingMailer(), AdjustableClock())
         with TestClient(app) as client:
             yield client
+
+
+@pytest.fixture
+def scenario(matrix_client):
+    mailer = matrix_client.app.state.resources.mailer
+    return Scenario(matrix_client, mailer, f"{uuid4().hex}.example.edu")
 
 
 def normalize_route(method, url):
@@ -70,10 +78,7 @@ def get_expected_statuses(caller, request):
 
 
 @pytest.mark.parametrize("route_request", REQUESTS, ids=str)
-def test_route_admits_only_its_callers(matrix_client, route_request):
-    scenario = Scenario(
-        matrix_client, matrix_client.app.state.resources.mailer, f"{uuid4().hex}.example.edu"
-    )
+def test_route_admits_only_its_callers(scenario, route_request):
     owner = scenario.actors["owner"]
     violations = []
     for caller in scenario.actors:
@@ -89,3 +94,13 @@ def test_route_admits_only_its_callers(matrix_client, route_request):
         if caller not in READERS and any(secret in response.text for secret in secrets):
             violations.append(f"{caller} read the owner's data")
     assert violations == []
+
+
+def test_event_socket_admits_only_signed_in_users(matrix_client, scenario):
+    admitted = set()
+    for caller, actor in scenario.actors.items():
+        with matrix_client.websocket_connect("/events") as socket, suppress(WebSocketDisconnect):
+            socket.send_json({"token": actor.token if actor else ""})
+            socket.receive_json()
+            admitted.add(caller)
+    assert admitted == USERS

@@ -2,9 +2,8 @@ import subprocess
 
 import psycopg
 
-from pinard.migrations.runner import create_roles
 from tests.support.cluster import find_program, run_cluster
-from tests.support.production import build_environment, run_server
+from tests.support.production import build_environment, run_pinard, run_server
 
 LIST_POLICIES = "SELECT tablename, policyname, roles, cmd FROM pg_policies ORDER BY 1, 2"
 
@@ -27,7 +26,7 @@ def test_dump_restores_into_a_new_cluster_with_data_and_policies(deploy, tmp_pat
 
     with run_cluster() as cluster:
         restored_url = cluster.create_owned_database()
-        create_roles(restored_url)
+        run_pinard(build_environment(restored_url), "create-roles").check_returncode()
         restore = [find_program("pg_restore"), "--single-transaction", "-d", restored_url, dump]
         subprocess.run(restore, check=True)
         assert list_policies(restored_url) == list_policies(source_url)

@@ -28,3 +28,7 @@ def test_installed_server_runs_the_core_loop(installed_program, deploy):
     department = deploy(installed_program)
     department.approve(department.submit())
     assert department.student.list_items("/goals")[0]["approved_count"] == 1
+    # These need the package's data files: the starter pack and the fonts.
+    assert department.head.get("/presets/midwifery")["forms"] != []
+    logbook = department.head.request("GET", f"/students/{department.student.id}/logbook")
+    assert logbook.content.startswith(b"%PDF")

@@ -1,4 +1,7 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
+
+from websockets.sync.client import connect
 
 
 def test_database_outage_returns_503_and_the_server_recovers(deploy, cluster):
@@ -18,6 +21,21 @@ def test_restart_between_requests_causes_no_error(deploy, cluster):
     cluster.stop()
     cluster.start()
     assert department.head.request("GET", "/me").status_code == 200
+
+
+def test_live_updates_resume_after_a_database_restart(deploy, cluster):
+    department = deploy()
+    upload = department.submit()
+    url = department.client.base_url.copy_with(scheme="ws", path="/events")
+    with connect(str(url)) as websocket:
+        websocket.send(json.dumps({"token": department.student.token}))
+        websocket.recv(timeout=30)
+        cluster.stop()
+        cluster.start()
+        # The listener sends a hint when it has reconnected.
+        websocket.recv(timeout=30)
+        department.approve(upload)
+        assert json.loads(websocket.recv(timeout=30)) == {"type": "changed"}
 
 
 def test_200_concurrent_clients_get_no_error(deploy):

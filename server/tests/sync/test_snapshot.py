@@ -1,5 +1,7 @@
 import pytest
 
+from pinard.sync.schemas import Snapshot
+
 
 def get_etag(department):
     return department.student.request("GET", "/sync").headers["ETag"]
@@ -9,6 +11,13 @@ def test_snapshot_holds_only_own_submissions(department):
     upload = department.submit()
     department.submit(department.other_student)
     assert [item["id"] for item in department.student.get("/sync")["submissions"]] == [upload["id"]]
+
+
+def test_snapshot_has_exactly_the_properties_of_its_schema(department):
+    department.reject(department.submit())
+    content = department.student.request("GET", "/sync").content
+    (submission,) = Snapshot.model_validate_json(content, extra="forbid").submissions
+    assert submission.history[-1].actor_name == "Ayse"
 
 
 def test_snapshot_holds_every_template_version(department):

@@ -53,8 +53,9 @@ SELECT_SUMMARIES: Select[*tuple[object, ...]] = (
 )
 
 
-def load_visible_submissions(transaction: Transaction) -> list[SubmissionResponse]:
-    return SUBMISSION_LIST_ADAPTER.validate_json(transaction.session.scalar(SELECT_ALL))
+def load_visible_submissions_json(transaction: Transaction) -> str:
+    """Return a JSON array of `SubmissionResponse`, as PostgreSQL has serialised it."""
+    return str(transaction.session.scalar(SELECT_ALL))
 
 
 def load_submissions(

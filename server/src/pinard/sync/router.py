@@ -18,5 +18,5 @@ def get_snapshot(
         headers = {"ETag": etag}
         if if_none_match == etag:
             return Response(status_code=304, headers=headers)
-        snapshot = service.build_snapshot(transaction)
-    return Response(snapshot.model_dump_json(), media_type="application/json", headers=headers)
+        content = service.build_snapshot_json(transaction)
+    return Response(content, media_type="application/json", headers=headers)

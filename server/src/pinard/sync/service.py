@@ -11,7 +11,7 @@ from pinard.goals.service import list_goal_progress
 from pinard.internships.service import list_internships
 from pinard.problem_reports.service import list_own_problem_reports
 from pinard.requirements.totals import list_requirement_progress
-from pinard.submissions.queries import load_visible_submissions
+from pinard.submissions.queries import load_visible_submissions_json
 from pinard.sync.schemas import Snapshot
 from pinard.templates.service import list_template_versions
 
@@ -41,21 +41,26 @@ HASH_ROW_VERSIONS = text(
 
 
 def compute_etag(transaction: Transaction) -> str:
-    """Call before `build_snapshot`: a write between the two then only repeats a download."""
+    """Call before `build_snapshot_json`: a write between the two then only repeats a download."""
     if transaction.user.role != "student":
         raise ForbiddenError(f"role={transaction.user.role} has no snapshot")
     row_hash = transaction.session.scalar(HASH_ROW_VERSIONS)
     return f'W/"{SERVER_VERSION}-{transaction.today}-{row_hash}"'
 
 
-def build_snapshot(transaction: Transaction) -> Snapshot:
+def build_snapshot_json(transaction: Transaction) -> str:
     """Read each list before the lists that it references, so that no reference is missing."""
-    return Snapshot(
-        submissions=load_visible_submissions(transaction),
+    submissions_json = load_visible_submissions_json(transaction)
+    snapshot = Snapshot(
+        submissions=[],
         templates=list_template_versions(transaction),
         goals=list_goal_progress(transaction, GoalQuery(student_id=transaction.user.id)),
         requirements=list_requirement_progress(transaction, transaction.user.id),
         enrollments=list_enrollments(transaction, EnrollmentQuery()),
         internships=list_internships(transaction),
         problem_reports=list_own_problem_reports(transaction),
+    )
+    # Parsing the submissions only to serialise them again would take most of the request's time.
+    return snapshot.model_dump_json().replace(
+        '"submissions":[]', f'"submissions":{submissions_json}', 1
     )

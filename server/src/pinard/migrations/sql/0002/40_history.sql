@@ -35,7 +35,10 @@ SELECT s.id, s.enrollment_id, s.student_id, s.template_id, s.template_version, s
     s.status, s.started_on, s.is_late, s.submitted_at, s.reviewed_at, s.review_comment,
     s."values", s.redacted_keys, s.goal_ids,
     (
-        SELECT json_agg(entry ORDER BY revision, review_id NULLS FIRST)
+        SELECT json_agg(
+            (SELECT entry FROM (SELECT action, at, revision, actor_id, actor_name, comment) AS entry)
+            ORDER BY revision, review_id NULLS FIRST
+        )
         FROM (
             SELECT CASE revision WHEN 1 THEN 'submitted' ELSE 'resubmitted' END AS action,
                 submitted_at AS at, revision, NULL::bigint AS review_id,
@@ -52,7 +55,7 @@ SELECT s.id, s.enrollment_id, s.student_id, s.template_id, s.template_version, s
                 (SELECT jsonb_object_agg(id, full_name) FROM users) ->> reviewer_id::text, comment
             FROM reviews AS r
             WHERE submission_id = s.id
-        ) AS entry
+        ) AS events
     ) AS history
 FROM submissions AS s;
 

@@ -47,6 +47,12 @@ async function readSharedFile() {
   return Buffer.from(mockBytesByUri.get(uri)!).toString('utf8');
 }
 
+/** Returns the strings that `node` renders directly into its host parent. */
+function listDirectStrings(node: typeof screen.root | string): string[] {
+  if (typeof node === 'string') return [node];
+  return typeof node.type === 'string' ? [] : node.children.flatMap(listDirectStrings);
+}
+
 test('the shared report has a byte-order mark and one row per student with approved counts', async () => {
   await launchAppAs(department.consultant);
   await openTab('Reports');
@@ -120,6 +126,16 @@ test('a chart has labelled axes, a text equivalent and a table', async () => {
   await waitFor(() => expect(screen.UNSAFE_getAllByProps({ content: 'Forms' })).not.toEqual([]));
   await press('Table');
   await expectText('Week beginning');
+});
+
+// React Native reports such a string as an error on a device; the test renderer accepts it.
+test('a bar chart has no string outside a Text component', async () => {
+  await launchAppAs(department.consultant);
+  await openTab('Reports');
+  await expectText('3 / 40');
+  const views = screen.UNSAFE_root.findAll(({ type }) => String(type) === 'View');
+  const strings = views.flatMap((view) => view.children.flatMap(listDirectStrings));
+  expect(strings).toEqual([]);
 });
 
 test("a consultant's row gives her rejection rate and opens her queue", async () => {

@@ -45,7 +45,7 @@ export function BarList({ caption, bars, columnCount = 1 }: BarListProps): React
             )}
           </Column>
         ))}
-      </View>{' '}
+      </View>
       <Text variant="caption" color="textSecondary">
         {caption}
       </Text>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/composite/ListRow';
@@ -10,11 +10,10 @@ import { joinDetails } from '@/domain/text';
 import { WaitingTimePill } from '@/features/review/components/QueueRow';
 
 import { useFigureText } from '../hooks/useFigureText';
-import { useReport, type PeriodQuery, type ReportRow } from '../hooks/useReports';
+import { useReport, type ReportRow } from '../hooks/useReports';
 import { BarList, MAX_BAR_COUNT } from './BarList';
-import { CardPair, ReportCard } from './ReportCard';
-import { ReportTable } from './ReportTable';
-import { WeeklyReviewsCard } from './WeeklyReviewsCard';
+import { PeriodReport, type PeriodReportProps } from './PeriodReport';
+import { ReportCard } from './ReportCard';
 
 type Consultant = ReportRow<'consultants'>;
 
@@ -26,17 +25,11 @@ function renderOldestForm({ oldest_submitted_at: submittedAt }: Consultant): Rea
   return submittedAt === null ? null : <WaitingTimePill submittedAt={submittedAt} />;
 }
 
-export function ConsultantsReport({
-  period,
-  header,
-}: {
-  period: PeriodQuery;
-  header: ReactNode;
-}): ReactElement {
+export function ConsultantsReport(props: PeriodReportProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPercent, formatHours } = useFigureText();
-  const report = useReport('consultants', period);
+  const report = useReport('consultants', props.period);
   const getName = (row: Consultant): string => row.full_name ?? t('review.filters.unassigned');
   const openQueue = ({ id }: Consultant): void =>
     navigation.navigate('ReviewQueue', id ? { consultantId: id } : { filter: 'unassigned' });
@@ -86,9 +79,9 @@ export function ConsultantsReport({
   );
 
   return (
-    <ReportTable
+    <PeriodReport
+      {...props}
       title={t('reports.sections.consultants')}
-      exportPrefix={period.term}
       report={report}
       getKey={getKey}
       table={{ columns, onPressRow: openQueue }}
@@ -99,14 +92,7 @@ export function ConsultantsReport({
           message={t('reports.noConsultantsMessage')}
         />
       }
-      header={
-        <>
-          {header}
-          {Boolean(report.query.data?.length) && (
-            <CardPair first={<WeeklyReviewsCard period={period} />} second={backlogCard} />
-          )}
-        </>
-      }
+      chart={backlogCard}
       renderRow={(row) => (
         <ListRow
           title={getName(row)}

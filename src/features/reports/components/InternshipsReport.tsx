@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/composite/ListRow';
@@ -11,25 +11,18 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 
 import { useFigureText } from '../hooks/useFigureText';
-import { useReport, type PeriodQuery, type ReportRow } from '../hooks/useReports';
+import { useReport, type ReportRow } from '../hooks/useReports';
 import { BarList, MAX_BAR_COUNT } from './BarList';
-import { CardPair, ReportCard } from './ReportCard';
-import { ReportTable } from './ReportTable';
-import { WeeklyReviewsCard } from './WeeklyReviewsCard';
+import { PeriodReport, type PeriodReportProps } from './PeriodReport';
+import { ReportCard } from './ReportCard';
 
 type Internship = ReportRow<'internships'>;
 
-export function InternshipsReport({
-  period,
-  header,
-}: {
-  period: PeriodQuery;
-  header: ReactNode;
-}): ReactElement {
+export function InternshipsReport(props: PeriodReportProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPercent } = useFigureText();
-  const report = useReport('internships', period);
+  const report = useReport('internships', props.period);
   const openInternship = ({ id }: Internship): void =>
     navigation.navigate('InternshipReport', { internshipId: id });
 
@@ -80,9 +73,9 @@ export function InternshipsReport({
   );
 
   return (
-    <ReportTable
+    <PeriodReport
+      {...props}
       title={t('reports.sections.internships')}
-      exportPrefix={period.term}
       report={report}
       getKey={({ id }) => id}
       table={{ columns, onPressRow: openInternship }}
@@ -93,14 +86,7 @@ export function InternshipsReport({
           message={t('reports.noInternshipsMessage')}
         />
       }
-      header={
-        <>
-          {header}
-          {Boolean(report.query.data?.length) && (
-            <CardPair first={<WeeklyReviewsCard period={period} />} second={progressCard} />
-          )}
-        </>
-      }
+      chart={progressCard}
       renderRow={(row) => (
         <ListRow
           title={joinDetails(row.code, row.unit)}

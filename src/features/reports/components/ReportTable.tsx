@@ -10,7 +10,7 @@ import { useRefreshAll, type Report } from '../hooks/useReports';
 
 type ListProps<Item> = ComponentProps<typeof RecordList<Item>>;
 
-interface ReportTableProps<Item> extends Pick<
+export interface ReportTableProps<Item> extends Pick<
   ListProps<Item>,
   'getKey' | 'renderRow' | 'table' | 'footer'
 > {

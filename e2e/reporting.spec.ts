@@ -90,6 +90,18 @@ test('the keyboard moves, approves and rejects on a wide screen', async ({
     ]);
 });
 
+test('J and K keep the open form in view in a long queue', async ({ department, openApp }) => {
+  for (let index = 0; index < 20; index++) await department.submit();
+  const lastStudent = await enrolStudent(department.head, 'Şule Işık', department.consultant);
+  await department.submit({}, lastStudent);
+  const page = await openApp(department.consultant, { isWide: true });
+  await expectText(page, '3,250 g');
+  await page.keyboard.press('k');
+  await expect(page.getByRole('button', { name: /Şule Işık.*Today/ })).toBeInViewport();
+  await page.keyboard.press('j');
+  await expect(page.getByPlaceholder('Search by student or form')).toBeInViewport();
+});
+
 test('a date filter changes the reviews that a head sees', async ({ department, openApp }) => {
   await department.approve(await department.submit());
   const page = await openApp(department.head, { path: 'reports' });

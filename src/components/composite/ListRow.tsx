@@ -52,7 +52,11 @@ export function ListRow(props: ListRowProps): ReactElement {
       {...pressProps}
       {...getSpaceKeyProps(pressProps)}
       aria-checked={isChecked}
-      style={({ pressed }) => [styles.row, (pressed || isHighlighted) && styles.highlighted]}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        isHighlighted && styles.highlighted,
+      ]}
     >
       {content}
     </Pressable>
@@ -70,5 +74,6 @@ const useStyles = defineStyles((palette) => ({
     outlineOffset: -2,
   },
   text: { alignItems: 'flex-start' },
-  highlighted: { backgroundColor: palette.pressed },
+  pressed: { backgroundColor: palette.pressed },
+  highlighted: { backgroundColor: palette.pressed, boxShadow: `inset 3px 0 0 ${palette.primary}` },
 }));

@@ -1,5 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { useBodyPadding } from '@/components/layout/screenContext';
@@ -22,6 +29,8 @@ interface RecordListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   /** Replaces `renderRow` on a wide screen. */
   table?: { columns: TableColumn<Item>[]; onPressRow?: (item: Item) => void };
+  /** Whenever this key changes, its row is scrolled into view. */
+  highlightedKey?: string | null;
   header?: ReactNode;
   footer?: ReactElement | null;
   /** Shown when no section has an item. */
@@ -50,12 +59,33 @@ function flattenSections<Item>(
   });
 }
 
+/** Scrolls by the shortest distance. The first row brings the header into view with it. */
+function scrollRowIntoView<Item>(list: FlashListRef<Item>, index: number): void {
+  const layout = list.getLayout(index);
+  if (!layout) return;
+  const top = list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset();
+  if (index === 0) list.scrollToTop();
+  else if (top < 0) void list.scrollToIndex({ index, viewPosition: 0 });
+  else if (top + layout.height > list.getWindowSize().height) {
+    void list.scrollToIndex({ index, viewPosition: 1 });
+  }
+}
+
 /** The body of a screen that is a long list. Each section is a card; only visible rows mount. */
 export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
   const { sections, getKey, renderRow, header, footer, placeholder, onEndReached } = props;
   const styles = useStyles();
   const table = useIsWideLayout() ? props.table : undefined;
   const entries = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
+  const listRef = useRef<FlashListRef<Entry<Item>>>(null);
+
+  const scrollToKey = useEffectEvent((key: string) => {
+    const index = entries.findIndex((entry) => entry.key === key);
+    if (listRef.current && index >= 0) scrollRowIntoView(listRef.current, index);
+  });
+  useEffect(() => {
+    if (props.highlightedKey) scrollToKey(props.highlightedKey);
+  }, [props.highlightedKey]);
 
   function renderEntry({ item: entry }: { item: Entry<Item> }): ReactElement {
     if (entry.type === 'title') {
@@ -80,6 +110,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

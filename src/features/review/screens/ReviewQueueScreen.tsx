@@ -20,9 +20,9 @@ import { QuickFilters } from '../components/QuickFilters';
 import { ReviewPane } from '../components/ReviewPane';
 import { SearchAndFilter } from '../components/SearchAndFilter';
 import { SelectionBar } from '../components/SelectionBar';
+import { useDebouncedSearch } from '../hooks/useDebouncedSearch';
 import { useReviewQueue, type ReviewQueue } from '../hooks/useReviewQueue';
 import { useSelection } from '../hooks/useSelection';
-import { useDebouncedSearch } from '../hooks/useDebouncedSearch';
 import type { QueueFilters } from '../queue';
 
 function useQueueSubtitle({ items: [oldest], totalCount }: ReviewQueue): string {
@@ -109,6 +109,7 @@ export function ReviewQueueScreen(
           <RecordList
             sections={[{ items }]}
             getKey={({ id }) => id}
+            highlightedKey={openId}
             onRefresh={query.refetch}
             onEndReached={query.loadMore}
             placeholder={renderPlaceholder()}

@@ -54,6 +54,19 @@ test('a wrong code shows the remaining attempts', async () => {
   await expectText('That code is not right. You have 4 tries left.');
 });
 
+test('a wrong code is cleared for the next attempt', async () => {
+  launchApp(device);
+  await typeInto('6-digit code', (await requestCode()) === '000000' ? '111111' : '000000');
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
+});
+
+test('"Change e-mail" returns to the address as it was typed', async () => {
+  launchApp(device);
+  await requestCode();
+  await press('Change e-mail');
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(email);
+});
+
 test('an unreachable mail server asks the user to try again', async () => {
   device.network.interceptor = (request) =>
     respondWithServerError(request, 503, 'mail_unavailable');

@@ -20,8 +20,11 @@ export function CodeStep({ signIn, email, sentAt }: CodeStepProps): ReactElement
   const [code, setCode] = useState('');
   const secondsUntilResend = useSecondsUntilResend(sentAt);
 
-  function submitIfComplete(enteredCode: string): void {
-    if (enteredCode.length === CODE_LENGTH) void signIn.submitCode(email, enteredCode);
+  async function submitIfComplete(enteredCode: string): Promise<void> {
+    if (enteredCode.length < CODE_LENGTH) return;
+    const error = await signIn.submitCode(email, enteredCode);
+    // A full input ignores further digits, so it would also ignore the correct code.
+    if (error?.code === 'invalid_code') setCode('');
   }
 
   return (
@@ -34,10 +37,10 @@ export function CodeStep({ signIn, email, sentAt }: CodeStepProps): ReactElement
         label={t('signIn.code')}
         value={code}
         isInvalid={signIn.error?.code === 'invalid_code'}
-        onSubmit={() => submitIfComplete(code)}
+        onSubmit={() => void submitIfComplete(code)}
         onChange={(enteredCode) => {
           setCode(enteredCode);
-          if (enteredCode !== code) submitIfComplete(enteredCode);
+          if (enteredCode !== code) void submitIfComplete(enteredCode);
         }}
       />
       {signIn.error && <SignInError error={signIn.error} />}
@@ -45,7 +48,7 @@ export function CodeStep({ signIn, email, sentAt }: CodeStepProps): ReactElement
         label={t('signIn.title')}
         isLoading={signIn.isBusy}
         isDisabled={code.length < CODE_LENGTH}
-        onPress={() => submitIfComplete(code)}
+        onPress={() => void submitIfComplete(code)}
       />
       <Row justify="space-between" shouldWrap>
         <Button variant="link" label={t('signIn.changeEmail')} onPress={signIn.changeEmail} />

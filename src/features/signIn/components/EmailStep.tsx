@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -8,9 +8,14 @@ import { TextField } from '@/components/ui/TextField';
 import type { SignIn } from '../hooks/useSignIn';
 import { SignInError } from './SignInError';
 
-export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
+interface EmailStepProps {
+  signIn: SignIn;
+  email: string;
+  onChangeEmail: (email: string) => void;
+}
+
+export function EmailStep({ signIn, email, onChangeEmail }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
-  const [email, setEmail] = useState(signIn.expiredUser?.email ?? '');
   const sendCode = (): void => void signIn.sendCode(email.trim());
   return (
     <>
@@ -21,7 +26,7 @@ export function EmailStep({ signIn }: { signIn: SignIn }): ReactElement {
       <TextField
         label={t('common.email')}
         value={email}
-        onChangeText={setEmail}
+        onChangeText={onChangeEmail}
         onSubmitEditing={sendCode}
         isOutlined
         inputMode="email"

@@ -16,8 +16,9 @@ export interface SignIn {
   expiredUser: SessionState['expiredUser'];
   isBusy: boolean;
   error: ApiError | null;
-  sendCode: (email: string) => Promise<void>;
-  submitCode: (email: string, code: string) => Promise<void>;
+  /** Both requests resolve to their error, or to null. */
+  sendCode: (email: string) => Promise<ApiError | null>;
+  submitCode: (email: string, code: string) => Promise<ApiError | null>;
   changeEmail: () => void;
 }
 
@@ -32,14 +33,16 @@ export function useSignIn(): SignIn {
   const verifiedToken = useRef<string | null>(null);
   const options = useMemo(() => ({ getLanguage: () => language }), [language]);
 
-  async function runRequest(request: () => Promise<void>): Promise<void> {
-    if (isRunning.current) return;
+  async function runRequest(request: () => Promise<void>): Promise<ApiError | null> {
+    if (isRunning.current) return null;
     isRunning.current = true;
     setIsBusy(true);
     setError(null);
-    await request().catch((cause: unknown) => setError(toApiError(cause)));
+    const requestError = await request().then(() => null, toApiError);
+    setError(requestError);
     isRunning.current = false;
     setIsBusy(false);
+    return requestError;
   }
 
   return {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,7 @@ export function SignInScreen(): ReactElement {
   const isWide = useIsWideLayout();
   const signIn = useSignIn();
   const { codeRequest, expiredUser } = signIn;
+  const [email, setEmail] = useState(codeRequest?.email ?? expiredUser?.email ?? '');
   const undeliveredCount = useUndeliveredCount(expiredUser);
 
   const brand = (
@@ -60,7 +61,7 @@ export function SignInScreen(): ReactElement {
             <CodeStep key={codeRequest.sentAt} signIn={signIn} {...codeRequest} />
           ) : (
             <>
-              <EmailStep signIn={signIn} />
+              <EmailStep signIn={signIn} email={email} onChangeEmail={setEmail} />
               <View style={styles.language}>
                 <LanguageSelector />
               </View>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Submission } from '@/api/types';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
@@ -95,6 +96,17 @@ test('the next form opens while every request is pending', async () => {
   network.interceptor = () => new Promise(() => undefined);
   await press('Approve and next');
   await expectText('501 g');
+});
+
+test('an approval is announced without covering the title of the next form', async () => {
+  await submitForms(2);
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await launchAppAs(department.consultant);
+  await openOldestForm();
+  await press('Approve and next');
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Form approved'));
+  await expectText('1 of 1');
+  expect(screen.queryByText('Form approved')).toBeNull();
 });
 
 test('the second tap of a double tap approves nothing', async () => {

@@ -15,6 +15,12 @@ const DURATION_MS_BY_OUTCOME = { success: 3_000, error: 7_000 };
 
 const SnackbarContext = createContext<ShowSnackbar>(() => undefined);
 
+/** Reports an outcome by haptic and screen reader only. */
+export function announceOutcome(text: string, outcome: Outcome): void {
+  playHaptic(outcome);
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
 /** Returns a function that shows a short message, with a matching haptic. */
 export function useSnackbar(): ShowSnackbar {
   return use(SnackbarContext);
@@ -25,8 +31,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<{ text: string; outcome: Outcome } | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>((text, outcome = 'success') => {
-    playHaptic(outcome);
-    AccessibilityInfo.announceForAccessibility(text);
+    announceOutcome(text, outcome);
     setMessage({ text, outcome });
   }, []);
 

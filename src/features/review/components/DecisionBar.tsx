@@ -31,7 +31,9 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
   const { submission, hasNext, hasAdvanced, onDecided } = props;
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { decisions, decide } = useDecisions();
+  const isWide = useIsWideLayout();
+  // On a narrow screen, a snackbar would cover the title and position of the next submission.
+  const { decisions, decide } = useDecisions({ isSuccessShown: isWide || !hasNext });
   const [isRejecting, setIsRejecting] = useState(false);
   const [seen, setSeen] = useState(() => ({
     revision: submission.revision,
@@ -51,7 +53,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
   }
 
   const openRejection = (): void => setIsRejecting(true);
-  useKeyboardShortcuts(useIsWideLayout() && isSeen ? { a: approve, r: openRejection } : {});
+  useKeyboardShortcuts(isWide && isSeen ? { a: approve, r: openRejection } : {});
 
   return (
     <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Api } from '@/api/Api';
 import type { SubmissionSummary } from '@/api/types';
-import { useSnackbar } from '@/components/feedback/Snackbar';
+import { announceOutcome, useSnackbar } from '@/components/feedback/Snackbar';
 import { useSession } from '@/providers/sessionContext';
 
 import { DecisionLog, isDecided, type DecisionById } from '../DecisionLog';
@@ -30,7 +30,7 @@ interface Decisions {
   dismissFailures: () => void;
 }
 
-export function useDecisions(): Decisions {
+export function useDecisions({ isSuccessShown = true } = {}): Decisions {
   const { t } = useTranslation();
   const log = getDecisionLog(useSession().api);
   const queryClient = useQueryClient();
@@ -44,8 +44,9 @@ export function useDecisions(): Decisions {
     const count = outcomes.length - failureCount;
     const success = reason === null ? t('review.approved', { count }) : t('review.rejected');
     const failure = t('review.failures.title', { count: failureCount });
-    if (failureCount === 0) showSnackbar(success);
-    else showSnackbar(count > 0 ? `${success}. ${failure}` : failure, 'error');
+    if (failureCount > 0) showSnackbar(count > 0 ? `${success}. ${failure}` : failure, 'error');
+    else if (isSuccessShown) showSnackbar(success);
+    else announceOutcome(success, 'success');
     for (const { id } of submissions) {
       queryClient.removeQueries({ queryKey: ['submission', id], type: 'inactive' });
     }

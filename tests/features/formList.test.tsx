@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
-import { createDepartment, getDate } from '@tests/support/department';
+import {
+  createDepartment,
+  createEmptyDepartment,
+  createInternship,
+  enrolStudent,
+  getDate,
+} from '@tests/support/department';
 import { buildDraft, TestDevice } from '@tests/support/TestDevice';
 
 test('the status filter shows only the forms with that status', async () => {
@@ -21,6 +27,13 @@ test('no form can be started after the internship has ended', async () => {
   await launchAppAs(student);
   await expectText(/ended$/);
   expect(screen.queryByRole('button', { name: 'New form' })).toBeNull();
+});
+
+test('Home invites a first form when there is no form and no goal', async () => {
+  const head = await createEmptyDepartment();
+  await createInternship(head);
+  await launchAppAs(await enrolStudent(head, 'Elif Kaya'));
+  await expectText('No forms yet — start your first form');
 });
 
 test('a conflict draft shows its notice and both versions', async () => {

@@ -76,6 +76,13 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'Home'>): ReactEle
             ))}
           </CountTileRow>
         )}
+        {placement?.phase === 'running' && forms.length === 0 && !nextGoal && (
+          <EmptyPlaceholder
+            icon="document-text-outline"
+            title={t('forms.empty.title')}
+            message={t('forms.empty.message')}
+          />
+        )}
         <OpenWork forms={[...correctableForms, ...listByStatus('draft')]} />
         {nextGoal && (
           <>

@@ -69,6 +69,19 @@ test('an address that is not enrolled sees the message and no data', async ({ op
   await expect(page.getByRole('tab')).toHaveCount(0);
 });
 
+test('the next user of a browser starts at her first tab', async ({ department, openApp }) => {
+  const { email } = department.consultant.profile;
+  const page = await openApp(department.student);
+  await press(page, 'Profile');
+  await press(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await typeInto(page, 'E-mail', email);
+  await press(page, 'Send code');
+  await expectText(page, 'Check your e-mail');
+  await typeInto(page, '6-digit code', await readLatestCode(email));
+  await expectText(page, 'Nothing to review');
+});
+
 test('an empty required field blocks Submit and is highlighted', async ({
   department,
   openApp,
@@ -79,6 +92,15 @@ test('an empty required field blocks Submit and is highlighted', async ({
   await expectText(page, 'This needs an answer');
   await expect(page.getByLabel('Birth weight')).toHaveAttribute('aria-invalid', 'true');
   expect(await department.listSubmissions()).toEqual([]);
+});
+
+test('a count on Home opens Forms with its filter in view', async ({ department, openApp }) => {
+  await department.reject(await department.submit());
+  const page = await openApp(department.student, { path: 'forms' });
+  await expectText(page, 'Rejected (1)');
+  await openTab(page, 'Home');
+  await press(page, /Rejected/);
+  await expect(page.getByRole('radio', { name: 'Rejected (1)' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a rejection without a reason is blocked', async ({ department, openApp }) => {

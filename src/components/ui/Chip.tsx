@@ -6,6 +6,7 @@ import { defineStyles, radii, sizes, spacing } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { SelectedChipContext, useChipLayout, useChipScroll } from './useChipScroll';
 
 interface ChipProps {
   label: string;
@@ -27,6 +28,7 @@ export function Chip(props: ChipProps): ReactElement {
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
+      onLayout={useChipLayout(isSelected)}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
@@ -42,15 +44,17 @@ export function Chip(props: ChipProps): ReactElement {
 /** One line of chips that scrolls sideways, out to the edges of a phone screen. */
 export function ChipBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
+  const { scrollProps, reportLayout } = useChipScroll();
   return (
     <ScrollView
+      {...scrollProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.barContent}
     >
-      {children}
+      <SelectedChipContext value={reportLayout}>{children}</SelectedChipContext>
     </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { revokeToken } from '@/api/auth';
 import { useConfirmation } from '@/components/feedback/Confirmation';
+import { resetLocation } from '@/platform/resetLocation';
 import { useServices } from '@/providers/servicesContext';
 import { useSession } from '@/providers/sessionContext';
 import { StudentDataContext } from '@/providers/studentDataContext';
@@ -28,6 +29,7 @@ export function useSignOut(): () => Promise<void> {
       await studentData?.logbook.clearCache();
     } finally {
       sessionStore.setState({ session: null });
+      resetLocation();
       // Offline, the token is only deleted from this device, and expires on the server by itself.
       revokeToken(api).catch(() => undefined);
     }

@@ -1,0 +1,2 @@
+/** A native app has no URL that outlives its navigation state. */
+export function resetLocation(): void {}

@@ -16,12 +16,19 @@ class Review(Base):
         build_enum_check("action", "approved", "rejected", "reverted"),
         Index(None, "department_id", "reviewed_at"),
         Index(None, "student_id", "reviewer_id"),
+        # Covers the reports, including the column that the row policies read.
+        Index(
+            None,
+            "enrollment_id",
+            "reviewed_at",
+            postgresql_include=["department_id", "action", "reviewer_id", "submitted_at"],
+        ),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     department_id: Mapped[UUID]
     submission_id: Mapped[UUID] = mapped_column(ForeignKey("submissions.id"), index=True)
-    enrollment_id: Mapped[UUID] = mapped_column(index=True)
+    enrollment_id: Mapped[UUID]
     student_id: Mapped[UUID]
     revision: Mapped[int]
     action: Mapped[str]

@@ -27,12 +27,15 @@ class Submission(DepartmentRow):
         Index(None, "department_id", "submitted_at", "id"),
         Index(None, "student_id", "submitted_at", "id"),
         Index(None, "template_id"),
-        Index(
-            "ix_submissions_pending",
-            "department_id",
-            "submitted_at",
-            "id",
-            postgresql_where=text("status = 'pending'"),
+        *(
+            Index(
+                f"ix_submissions_{status}",
+                "department_id",
+                "submitted_at",
+                "id",
+                postgresql_where=text(f"status = '{status}'"),
+            )
+            for status in ("pending", "rejected")
         ),
         Index(None, "enrollment_id", "submitted_at"),
     )

@@ -4,7 +4,8 @@ from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, and_, select, text
+from sqlalchemy import ColumnElement, Label, Select, and_, select, text
+from sqlalchemy.orm import InstrumentedAttribute
 
 from pinard.database import Transaction
 from pinard.errors import ForbiddenError
@@ -33,24 +34,23 @@ AGGREGATE_SUBMISSIONS = (
 SELECT_ALL = text(AGGREGATE_SUBMISSIONS)
 SELECT_BY_IDS = text(f"{AGGREGATE_SUBMISSIONS} WHERE id = ANY(CAST(:ids AS uuid[]))")
 
-SELECT_SUMMARIES: Select[*tuple[object, ...]] = (
-    select(
-        *(Submission.__table__.c[name] for name in SubmissionBase.model_fields),
-        TemplateVersion.title,
-        Template.icon,
-        User.full_name.label("student_name"),
-    )
-    .select_from(Submission)
-    .join(
-        TemplateVersion,
-        and_(
-            TemplateVersion.template_id == Submission.template_id,
-            TemplateVersion.version == Submission.template_version,
-        ),
-    )
-    .join(Template, Template.id == Submission.template_id)
-    .join(User, User.id == Submission.student_id)
+IS_OWN_VERSION = and_(
+    TemplateVersion.template_id == Submission.template_id,
+    TemplateVersion.version == Submission.template_version,
 )
+
+
+def build_lookup(column: InstrumentedAttribute[str], condition: ColumnElement[bool]) -> Label[str]:
+    """Unlike a join, a subquery runs after LIMIT, so the page is read in index order."""
+    return select(column).where(condition).correlate(Submission).label(column.key)
+
+
+SELECT_SUMMARIES: Select[*tuple[object, ...]] = select(
+    *(Submission.__table__.c[name] for name in SubmissionBase.model_fields),
+    build_lookup(TemplateVersion.title, IS_OWN_VERSION),
+    build_lookup(Template.icon, Template.id == Submission.template_id),
+    build_lookup(User.full_name, User.id == Submission.student_id).label("student_name"),
+).select_from(Submission)
 
 
 def load_visible_submissions_json(transaction: Transaction) -> str:
@@ -108,6 +108,8 @@ def get_submission_detail(transaction: Transaction, submission_id: UUID) -> Subm
             Internship.unit,
             previous_values.label("previous_values"),
         )
+        .join(TemplateVersion, IS_OWN_VERSION)
+        .join(Template, Template.id == Submission.template_id)
         .join(Internship, Internship.id == Template.internship_id)
         .where(Submission.id == submission_id)
     ).one_or_none()

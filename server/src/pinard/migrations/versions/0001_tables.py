@@ -468,6 +468,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
+        "ix_submissions_rejected",
+        "submissions",
+        ["department_id", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'rejected'"),
+    )
+    op.create_index(
         op.f("ix_submissions_student_id_submitted_at_id"),
         "submissions",
         ["student_id", "submitted_at", "id"],
@@ -508,7 +515,13 @@ def upgrade() -> None:
         ["department_id", "reviewed_at"],
         unique=False,
     )
-    op.create_index(op.f("ix_reviews_enrollment_id"), "reviews", ["enrollment_id"], unique=False)
+    op.create_index(
+        op.f("ix_reviews_enrollment_id_reviewed_at"),
+        "reviews",
+        ["enrollment_id", "reviewed_at"],
+        unique=False,
+        postgresql_include=["department_id", "action", "reviewer_id", "submitted_at"],
+    )
     op.create_index(
         op.f("ix_reviews_student_id_reviewer_id"),
         "reviews",

@@ -30,7 +30,8 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
 
   const picker = (
     <Picker<Value | ''>
-      aria-label={label}
+      // The native pickers do not forward `aria-label`.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value ?? ''}
       onValueChange={(selected) => onChange(selected === '' ? null : selected)}

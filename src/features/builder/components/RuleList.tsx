@@ -26,12 +26,7 @@ export function RuleList({ setup, draft, onChange }: RuleListProps): ReactElemen
   const navigation = useNavigation();
   // `rules.length` is the index of a new rule.
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const action = goals.some(({ active }) => active)
-    ? { label: t('builder.rule.add'), onPress: () => setOpenIndex(rules.length) }
-    : {
-        label: t('setup.goal.add'),
-        onPress: () => navigation.navigate('GoalForm', { internshipId: internship.id }),
-      };
+  const linkAction = { label: t('builder.rule.add'), onPress: () => setOpenIndex(rules.length) };
 
   function saveRule(index: number, rule: GoalRule | null): void {
     onChange([...rules.slice(0, index), ...(rule ? [rule] : []), ...rules.slice(index + 1)]);
@@ -40,7 +35,10 @@ export function RuleList({ setup, draft, onChange }: RuleListProps): ReactElemen
 
   return (
     <>
-      <SectionHeading title={t('builder.rule.title')} action={action} />
+      <SectionHeading
+        title={t('builder.rule.title')}
+        action={goals.some(({ active }) => active) ? linkAction : undefined}
+      />
       <RowCard>
         {rules.map((rule, index) => (
           <ListRow
@@ -58,6 +56,11 @@ export function RuleList({ setup, draft, onChange }: RuleListProps): ReactElemen
             subtitle={t('builder.rule.emptyMessage')}
           />
         )}
+        <ListRow
+          leading={<IconTile name="add" />}
+          title={t('setup.goal.add')}
+          onPress={() => navigation.navigate('GoalForm', { internshipId: internship.id })}
+        />
       </RowCard>
       {openIndex !== null && (
         <RuleSheet

@@ -7,6 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { MAX_TITLE_LENGTH } from '@/domain/inputSchemas';
 
 import type { TemplateDraft } from '../draft';
+import { IconPicker } from './IconPicker';
 
 interface TemplateDetailsProps {
   draft: TemplateDraft;
@@ -28,6 +29,7 @@ export function TemplateDetails(props: TemplateDetailsProps): ReactElement {
         error={shouldShowErrors && !draft.title.trim() ? t('validation.required') : null}
         onChangeText={(title) => onChange({ title })}
       />
+      <IconPicker value={draft.icon} onChange={(icon) => onChange({ icon })} />
       {isStored && (
         <SwitchRow
           label={t('setup.active')}

@@ -24,6 +24,7 @@ test('a report without camera access has no image, and the head sees it open', a
   await expectText(student, 'Open');
 
   const head = await openApp(department.head);
+  await expectText(head, '1 problem report is unresolved');
   await press(head, 'Problems: 1');
   await press(head, /Elif Kaya.*The form froze.*Open/);
   await head.getByRole('radio', { name: 'Closed' }).click();

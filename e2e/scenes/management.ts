@@ -106,6 +106,11 @@ const headScenes: Omit<Scene, 'role'>[] = [
     path: buildInternshipPath(),
     prepare: ({ page, text }) => press(page, text.setup.close.action),
   },
+  {
+    name: 'setup-enrollment-copy',
+    path: buildInternshipPath(),
+    prepare: ({ page, text }) => pressFirst(page, text.people.copy.title),
+  },
   { name: 'setup-goal-form', path: buildInternshipPath('/goal') },
   {
     name: 'builder',

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { Enrollment, Page } from '@/api/types';
 import '@tests/support/preloadHeadScreens';
@@ -63,8 +65,17 @@ test('the dashboard leads to assigning every student without a consultant', asyn
   await pickOption('Consultant', department.consultant.profile.id);
   await press('Assign');
   await expectText('No consultant (0)');
+  await expectText('Every student has a consultant');
   const names = (await listEnrollments()).map((enrollment) => enrollment.consultant_name);
   expect(names).toEqual(Array(3).fill('Ayşe Arslan'));
+});
+
+test('the student of a deactivated consultant is listed as having none', async () => {
+  const { head, consultant } = department;
+  await head.api.patch(`/users/${consultant.profile.id}`, { active: false });
+  await launchAppAs(head);
+  await press(/1 student has no consultant/);
+  await expectText('EBE-402 · Ayşe Arslan (deactivated)');
 });
 
 test('all students of a consultant move to another', async () => {
@@ -143,4 +154,12 @@ test('a new student is listed with her internship', async () => {
   await typeInto('Student number', '00417');
   await press('Enrol');
   await expectText('EBE-402 · No consultant');
+});
+
+test('the native picker has the label of its field', async () => {
+  await openPeople();
+  await openPerson(/Elif Kaya/);
+  await press('Change consultant');
+  if (Platform.OS === 'ios') await press('Consultant');
+  expect(within(screen.UNSAFE_getByType(Picker)).getByLabelText('Consultant')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Page, Template } from '@/api/types';
+import type { Enrollment, Internship, Page, Template } from '@/api/types';
+import type { Course } from '@/features/setup/types';
 import '@tests/support/preloadHeadScreens';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import {
@@ -9,7 +10,7 @@ import {
   getDate,
   type Department,
 } from '@tests/support/department';
-import { pickDate } from '@tests/support/formInputs';
+import { pickDate, pickOption } from '@tests/support/formInputs';
 
 async function openInternship({ head }: Department) {
   await launchAppAs(head);
@@ -77,6 +78,86 @@ describe('in a department with a template', () => {
     await expectText('0 students enrolled');
     const { items } = await department.head.api.get<Page<unknown>>('/enrollments');
     expect(items).toMatchObject([{ status: 'completed' }]);
+  });
+
+  test('a new course for a copy starts with the title of the old one', async () => {
+    const { items } = await department.head.api.get<Page<Course>>('/courses');
+    await openInternship(department);
+    await press('Copy to new dates');
+    await screen.findByLabelText('Internship code');
+    await pickOption('Course', '');
+    expect(await screen.findByLabelText('Course title')).toHaveDisplayValue(items[0]!.title);
+  });
+
+  test('a closed internship counts its completed students', async () => {
+    await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+    await openInternship(department);
+    await expectText('1 student has completed it');
+  });
+
+  describe('with a copy of the internship', () => {
+    let copy: Internship;
+
+    beforeEach(async () => {
+      const { head, internship } = department;
+      copy = await head.api.post(`/internships/${internship.id}/copy`, {
+        course_id: internship.course_id,
+        code: 'EBE-502',
+        site_name: internship.site_name,
+        unit: internship.unit,
+        start_date: getDate(90),
+        end_date: getDate(150),
+      });
+    });
+
+    async function openEnrollmentCopy() {
+      await launchAppAs(department.head);
+      await openTab('Setup');
+      await press(/EBE-502/);
+      await press(/Enrol from another internship/);
+    }
+
+    async function copyEnrollments() {
+      await openEnrollmentCopy();
+      await press('Enrol 1 student');
+      await screen.findAllByText('1 student enrolled');
+      const path = `/enrollments?internship_id=${copy.id}`;
+      return (await department.head.api.get<Page<Enrollment>>(path)).items;
+    }
+
+    test('a class is enrolled in the copy with its consultants', async () => {
+      expect(await copyEnrollments()).toMatchObject([{ consultant_name: 'Ayşe Arslan' }]);
+    });
+
+    test('a deactivated consultant is not assigned in the copy', async () => {
+      const { head, consultant } = department;
+      await head.api.patch(`/users/${consultant.profile.id}`, { active: false });
+      expect(await copyEnrollments()).toMatchObject([{ consultant_id: null }]);
+    });
+
+    test('a withdrawn student is not enrolled in the copy', async () => {
+      const { api } = department.head;
+      const { items } = await api.get<Page<Enrollment>>('/enrollments');
+      await api.patch(`/enrollments/${items[0]!.id}`, { status: 'withdrawn' });
+      await openEnrollmentCopy();
+      await expectText('That internship has no more students to enrol here.');
+    });
+  });
+
+  test('the chosen icon is saved', async () => {
+    await openBuilder(department);
+    await press('Pulse', 'radio');
+    expect((await saveVersion(department)).icon).toBe('pulse');
+  });
+
+  test('a second goal is added from the builder, which keeps its edits', async () => {
+    await openBuilder(department);
+    await typeInto('Form title', 'Birth');
+    await press(/Add a goal/);
+    await typeInto('Goal title', 'Episiotomies');
+    await typeInto('Target', '5');
+    await press('Save');
+    expect((await saveVersion(department)).title).toBe('Birth');
   });
 
   test('renaming an option keeps its stored string', async () => {

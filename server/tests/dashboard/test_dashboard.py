@@ -30,6 +30,12 @@ def test_students_without_a_consultant_are_counted_with_their_submissions(depart
     assert (dashboard["unassigned_student_count"], dashboard["unassigned_pending_count"]) == (1, 1)
 
 
+def test_student_of_a_deactivated_consultant_is_unassigned(department):
+    department.enrol_student("Ece", department.consultant)
+    department.head.patch(f"/users/{department.consultant.id}", {"active": False})
+    assert department.head.get("/dashboard")["unassigned_student_count"] == 1
+
+
 def test_deactivated_student_is_not_counted(department):
     department.enrol_student("Ece")
     department.head.patch(f"/users/{department.student.id}", {"active": False})

@@ -8,6 +8,7 @@ export type PeopleFilter = (typeof PEOPLE_FILTERS)[number];
 
 export interface PersonEnrollment extends Enrollment {
   internship?: Internship;
+  hasActiveConsultant: boolean;
 }
 
 export interface Person extends User {
@@ -30,9 +31,14 @@ export function buildDirectory(
     users.map((user) => [user.id, { ...user, enrollments: [] }]),
   );
   for (const enrollment of enrollments) {
-    const entry = { ...enrollment, internship: internshipById.get(enrollment.internship_id) };
+    const consultant = personById.get(enrollment.consultant_id);
+    const entry = {
+      ...enrollment,
+      internship: internshipById.get(enrollment.internship_id),
+      hasActiveConsultant: consultant?.active ?? false,
+    };
     personById.get(enrollment.student_id)?.enrollments.unshift(entry);
-    personById.get(enrollment.consultant_id)?.enrollments.unshift(entry);
+    consultant?.enrollments.unshift(entry);
   }
   return { people: [...personById.values()], internships };
 }
@@ -43,6 +49,36 @@ export function listActiveEnrollments(person: Person): PersonEnrollment[] {
 
 export function countActiveStudents(consultant: Person): number {
   return new Set(listActiveEnrollments(consultant).map(({ student_id }) => student_id)).size;
+}
+
+interface EnrollmentCopyOptions {
+  sourceId: string | null;
+  target: Internship;
+  shouldKeepConsultants: boolean;
+}
+
+/** Omits students who are deactivated, withdrawn from `sourceId` or already enrolled in `target`. */
+export function buildCopiedRosterRows(
+  people: Person[],
+  { sourceId, target, shouldKeepConsultants }: EnrollmentCopyOptions,
+): Schemas['RosterRow'][] {
+  const activePeople = people.filter(({ active }) => active);
+  const emailById = new Map<string | null, string>(
+    activePeople.map(({ id, email }) => [id, email]),
+  );
+  const students = activePeople.filter(({ role }) => role === 'student');
+  return students.flatMap(({ email, full_name, student_number, enrollments }) => {
+    const source = enrollments.find(({ internship_id }) => internship_id === sourceId);
+    const isEnrolled = enrollments.some(({ internship_id }) => internship_id === target.id);
+    if (!source || source.status === 'withdrawn' || isEnrolled) return [];
+    return {
+      email,
+      full_name,
+      student_number: student_number ?? '',
+      internship_code: target.code,
+      consultant_email: shouldKeepConsultants ? emailById.get(source.consultant_id) : null,
+    };
+  });
 }
 
 export interface PeopleQuery {
@@ -60,9 +96,10 @@ function belongsToFilter({ active, role }: Person, filter: PeopleFilter): boolea
 export function filterPeople(people: Person[], query: PeopleQuery): Person[] {
   const { filter, search = '', internshipId } = query;
   const needsEnrollment = filter === 'unassigned' || Boolean(internshipId);
-  const isMatch = (enrollment: Enrollment): boolean =>
+  const isMatch = (enrollment: PersonEnrollment): boolean =>
     (!internshipId || enrollment.internship_id === internshipId) &&
-    (filter !== 'unassigned' || (enrollment.status === 'active' && !enrollment.consultant_id));
+    (filter !== 'unassigned' ||
+      (enrollment.status === 'active' && !enrollment.hasActiveConsultant));
   return people
     .filter((person) => belongsToFilter(person, filter))
     .filter((person) =>

@@ -21,8 +21,10 @@ def build_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 def build_totals_query() -> Select[*tuple[Any, ...]]:
+    deactivated_user_ids = select(User.id).where(~User.active).correlate(None)
     unassigned_student_ids = select(Enrollment.student_id).where(
-        Enrollment.status == "active", Enrollment.consultant_id.is_(None)
+        Enrollment.status == "active",
+        Enrollment.consultant_id.is_(None) | Enrollment.consultant_id.in_(deactivated_user_ids),
     )
     is_student = User.active & (User.role == "student")
     newest_internship_id = (

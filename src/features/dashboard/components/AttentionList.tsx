@@ -19,7 +19,9 @@ export function AttentionList({ dashboard }: { dashboard: Dashboard }): ReactEle
   const hasShortStudents = Boolean(useShortStudentCount());
   const { unassigned_student_count: studentCount, unassigned_pending_count: formCount } = dashboard;
   const queues = dashboard.longest_queues;
-  const isEmpty = studentCount + formCount + queues.length === 0 && !hasShortStudents;
+  const problemCount = dashboard.open_problem_count;
+  const isEmpty =
+    studentCount + formCount + problemCount + queues.length === 0 && !hasShortStudents;
   return (
     <>
       <SectionHeading
@@ -46,6 +48,13 @@ export function AttentionList({ dashboard }: { dashboard: Dashboard }): ReactEle
             title={t('dashboard.unassignedForms', { count: formCount })}
             subtitle={t('dashboard.onlyHeadCanReview')}
             onPress={() => navigation.navigate('ReviewQueue', { filter: 'unassigned' })}
+          />
+        )}
+        {problemCount > 0 && (
+          <ListRow
+            leading={<IconTile name="help-buoy" tone="danger" />}
+            title={t('dashboard.openProblems', { count: problemCount })}
+            onPress={() => navigation.navigate('ProblemInbox')}
           />
         )}
         {queues.map((queue) => {

@@ -68,6 +68,7 @@ export function AssignmentSheet(props: AssignmentSheetProps): ReactElement {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const assignment = useConsultantAssignment();
+  const onlyEnrollment = enrollments.length === 1 ? enrollments[0] : undefined;
   const codes = new Set(enrollments.map(({ internship }) => internship?.code));
   const count = new Set(enrollments.map(({ student_id }) => student_id)).size;
 
@@ -81,7 +82,7 @@ export function AssignmentSheet(props: AssignmentSheetProps): ReactElement {
       title={t('people.assign.action')}
       subtitle={joinDetails(t('people.studentCount', { count }), [...codes].join(', '))}
       confirmLabel={t('people.assign.confirm')}
-      currentId={(enrollments.length === 1 && enrollments[0]?.consultant_id) || undefined}
+      currentId={(onlyEnrollment?.hasActiveConsultant && onlyEnrollment.consultant_id) || undefined}
       mutation={assignment}
       onConfirm={(consultant_id) =>
         assignment.mutate(

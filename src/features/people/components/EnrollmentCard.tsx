@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 
+import { describeConsultant } from '../consultantText';
 import type { PersonEnrollment } from '../directory';
 import { useEnrollmentStatusUpdate } from '../hooks/usePeopleMutations';
 import { AssignmentSheet } from './ConsultantSheets';
@@ -47,9 +48,9 @@ export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment })
           <Text variant="caption" color="textSecondary">
             {internship && formatter.formatDateRange(internship.start_date, internship.end_date)}
           </Text>
-          <Text variant="caption" tone={consultantName ? undefined : 'warning'}>
+          <Text variant="caption" tone={enrollment.hasActiveConsultant ? undefined : 'warning'}>
             {consultantName
-              ? t('home.consultant', { name: consultantName })
+              ? t('home.consultant', { name: describeConsultant(t, enrollment) })
               : t('people.noConsultant')}
           </Text>
         </Column>

@@ -8,15 +8,16 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 
+import { describeConsultant } from '../consultantText';
 import { countActiveStudents, listActiveEnrollments, type Person } from '../directory';
 
 function AssignmentText({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const enrollments = listActiveEnrollments(person);
   const isStudent = person.role === 'student';
-  const isUnassigned = isStudent && enrollments.some(({ consultant_id }) => !consultant_id);
-  const lines = enrollments.map(({ internship, consultant_name }) =>
-    joinDetails(internship?.code, consultant_name ?? t('people.noConsultant')),
+  const isUnassigned = isStudent && enrollments.some((entry) => !entry.hasActiveConsultant);
+  const lines = enrollments.map((enrollment) =>
+    joinDetails(enrollment.internship?.code, describeConsultant(t, enrollment)),
   );
   return (
     <Text variant="caption" color="textSecondary" tone={isUnassigned ? 'warning' : undefined}>

@@ -27,12 +27,15 @@ export function useUserActivation(userId: string): ApiMutation<boolean, User> {
   });
 }
 
-/** Enrols one student. A row error becomes an `ApiError` whose details are the row. */
-export function useStudentEnrollment(): ApiMutation<Schemas['RosterRow'], void> {
-  return useApiMutation(async (api, row) => {
-    const [result] = (await enrolRows(api, [row])).rows;
-    if (result?.error_code) throw new ApiError(result.error_code, 422, result);
-    if (result?.status === 'unchanged') throw new ApiError('already_enrolled', 409);
+/** The first row error becomes an `ApiError` whose details are the row. */
+export function useRowEnrollment(): ApiMutation<Schemas['RosterRow'][], void> {
+  return useApiMutation(async (api, rows) => {
+    const results = (await enrolRows(api, rows)).rows;
+    const failure = results.find(({ error_code }) => error_code);
+    if (failure?.error_code) throw new ApiError(failure.error_code, 422, failure);
+    if (results.every(({ status }) => status === 'unchanged')) {
+      throw new ApiError('already_enrolled', 409);
+    }
   }, INLINE_ERROR);
 }
 

@@ -15,8 +15,19 @@ import { AddPeopleSheet } from '../components/AddPeopleSheet';
 import { AssignmentSheet } from '../components/ConsultantSheets';
 import { PeopleFilters } from '../components/PeopleFilters';
 import { PeopleList } from '../components/PeopleList';
-import { filterPeople, listActiveEnrollments, type Person } from '../directory';
+import { filterPeople, listActiveEnrollments, type PeopleQuery, type Person } from '../directory';
 import { useDirectory } from '../hooks/useDirectory';
+
+function getEmptyReason(
+  people: Person[],
+  { filter, search, internshipId }: PeopleQuery,
+): 'noStudents' | 'allAssigned' | 'noMatch' {
+  if (search) return 'noMatch';
+  if (filterPeople(people, { filter: 'students', internshipId }).length === 0) {
+    return filter === 'students' ? 'noStudents' : 'noMatch';
+  }
+  return filter === 'unassigned' ? 'allAssigned' : 'noMatch';
+}
 
 export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): ReactElement {
   const { filter = 'students', internshipId } = route.params ?? {};
@@ -39,7 +50,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
   const selected = filterPeople(people, { filter, internshipId }).filter(
     (person) => isAssignable(person) && selectedIds?.has(person.id),
   );
-  const hasStudents = people.some(({ role }) => role === 'student');
+  const emptyReason = getEmptyReason(people, { filter, internshipId, search });
   const closeSheet = (): void => setOpenSheet(null);
   const addAction: HeaderAction = {
     icon: 'add',
@@ -101,8 +112,8 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
             placeholder={
               <EmptyPlaceholder
                 icon="people-outline"
-                title={t(hasStudents ? 'people.noMatch' : 'people.empty.title')}
-                message={t(hasStudents ? 'people.noMatchMessage' : 'people.empty.message')}
+                title={t(`people.empty.${emptyReason}.title`)}
+                message={t(`people.empty.${emptyReason}.message`)}
               />
             }
           />

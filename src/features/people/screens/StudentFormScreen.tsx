@@ -12,12 +12,13 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Card } from '@/components/ui/Card';
 import { joinDetails } from '@/domain/text';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
 import { PersonFields } from '../components/PersonFields';
 import type { Person } from '../directory';
 import { useActiveStaff, useDirectory } from '../hooks/useDirectory';
-import { useStudentEnrollment } from '../hooks/usePeopleMutations';
+import { useRowEnrollment } from '../hooks/usePeopleMutations';
 import { buildEnrollmentSchema, toPersonValues } from '../schemas';
 
 const FIELD_BY_ERROR_CODE = {
@@ -39,8 +40,12 @@ interface StudentFormProps {
 function StudentForm({ student, internships, internshipId }: StudentFormProps): ReactElement {
   const { t } = useTranslation();
   const staff = useActiveStaff();
-  const enrollment = useStudentEnrollment();
-  const internship = internships.find(({ id }) => id === internshipId || internships.length === 1);
+  const enrollment = useRowEnrollment();
+  const today = useFormatter().getToday();
+  const candidates = internships.filter(({ id, end_date }) =>
+    internshipId ? id === internshipId : end_date >= today,
+  );
+  const internship = candidates.length === 1 ? candidates[0] : undefined;
   const form = useForm({
     resolver: zodResolver(buildEnrollmentSchema(t)),
     defaultValues: {
@@ -57,7 +62,7 @@ function StudentForm({ student, internships, internshipId }: StudentFormProps): 
       submitLabel={t('people.enrol')}
       successMessage={t('roster.done', { count: 1 })}
       form={form}
-      save={enrollment.mutateAsync}
+      save={(row) => enrollment.mutateAsync([row])}
       fieldByErrorCode={student ? undefined : FIELD_BY_ERROR_CODE}
     >
       {!student && (

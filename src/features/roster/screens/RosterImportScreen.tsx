@@ -72,6 +72,11 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>):
         <ScrollBody>
           {errorBanner}
           <RosterInstructions />
+          <Button
+            variant="link"
+            label={t('roster.addWithoutFile')}
+            onPress={() => navigation.replace('StudentForm')}
+          />
         </ScrollBody>
       )}
     </Screen>

@@ -21,6 +21,8 @@ export interface InternshipSetup {
   goals: Goal[];
   templates: Template[];
   activeEnrollmentCount: number;
+  completedEnrollmentCount: number;
+  hasOtherInternships: boolean;
 }
 
 export function useSetupOverview(): UseQueryResult<SetupOverview> {
@@ -50,8 +52,14 @@ export function useInternshipSetup(internshipId: string): UseQueryResult<Interns
       ]);
       const internship = internships.find(({ id }) => id === internshipId);
       if (!internship) throw new ApiError('forbidden', 403);
-      const activeEnrollmentCount = enrollments.filter(({ status }) => status === 'active').length;
-      return { internship, goals, templates, activeEnrollmentCount };
+      return {
+        internship,
+        goals,
+        templates,
+        activeEnrollmentCount: enrollments.filter(({ status }) => status === 'active').length,
+        completedEnrollmentCount: enrollments.filter(({ status }) => status === 'completed').length,
+        hasOtherInternships: internships.length > 1,
+      };
     },
   });
 }

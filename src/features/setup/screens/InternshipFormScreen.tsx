@@ -38,9 +38,11 @@ interface InternshipFormProps {
 
 function buildDefaultValues({ mode, internship, courses }: InternshipFormProps): InternshipValues {
   const edited = mode === 'edit' ? internship : undefined;
+  const course = courses.find(({ id }) => id === internship?.course_id);
   return {
     course_id: internship?.course_id ?? (courses.length === 1 ? courses[0]?.id : null) ?? '',
-    course: EMPTY_COURSE,
+    // A new term usually repeats the course of the copied internship.
+    course: course ? { code: course.code, title: course.title, term: '' } : EMPTY_COURSE,
     site_name: internship?.site_name ?? '',
     unit: internship?.unit ?? '',
     code: edited?.code ?? '',

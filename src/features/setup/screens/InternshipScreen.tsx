@@ -2,13 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/composite/ListRow';
-import { SectionHeading } from '@/components/composite/SectionHeading';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/Icon';
 import { ButtonRow } from '@/components/ui/Stack';
 import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,6 +15,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { CloseInternshipSheet } from '../components/CloseInternshipSheet';
 import { GoalSection, TemplateSection } from '../components/InternshipContents';
 import { InternshipPhasePill } from '../components/InternshipPhasePill';
+import { StudentSection } from '../components/StudentSection';
 import { useInternshipSetup } from '../hooks/useSetup';
 
 export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'>): ReactElement {
@@ -54,34 +53,7 @@ export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'
               </RowCard>
               <TemplateSection setup={setup} />
               <GoalSection setup={setup} />
-              <SectionHeading
-                title={t('people.filters.students')}
-                action={
-                  internship.active
-                    ? {
-                        label: t('people.add.student'),
-                        onPress: () => navigation.navigate('StudentForm', { internshipId }),
-                      }
-                    : undefined
-                }
-              />
-              <RowCard>
-                <ListRow
-                  leading={<IconTile name="people" />}
-                  title={t('setup.activeStudents', { count: activeEnrollmentCount })}
-                  onPress={() =>
-                    navigation.popTo('Tabs', {
-                      screen: 'People',
-                      params: { filter: 'students', internshipId },
-                    })
-                  }
-                />
-                <ListRow
-                  leading={<IconTile name="document-attach" />}
-                  title={t('people.add.file')}
-                  onPress={() => navigation.navigate('RosterImport')}
-                />
-              </RowCard>
+              <StudentSection setup={setup} />
               <ButtonRow>
                 <Button
                   variant="outline"

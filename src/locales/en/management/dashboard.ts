@@ -8,6 +8,8 @@ export const dashboard = {
   unassignedStudents_other: '{{count}} students have no consultant',
   unassignedForms_one: '{{count}} form has no reviewer',
   unassignedForms_other: '{{count}} forms have no reviewer',
+  openProblems_one: '{{count}} problem report is unresolved',
+  openProblems_other: '{{count}} problem reports are unresolved',
   onlyHeadCanReview: 'Review them, or assign a consultant',
   queue_one: '{{name}}: {{count}} form waiting',
   queue_other: '{{name}}: {{count}} forms waiting',

@@ -10,11 +10,19 @@ export const people = {
   },
   allInternships: 'All internships',
   empty: {
-    title: 'No students yet',
-    message: 'Add them one at a time, or enrol a whole list from a file.',
+    noStudents: {
+      title: 'No students yet',
+      message: 'Add them one at a time, or enrol a whole list from a file.',
+    },
+    allAssigned: {
+      title: 'Every student has a consultant',
+      message: 'New students without one will appear here.',
+    },
+    noMatch: {
+      title: 'Nobody matches',
+      message: 'Try another search or filter.',
+    },
   },
-  noMatch: 'Nobody matches',
-  noMatchMessage: 'Try another search or filter.',
   fullName: 'Full name',
   studentNumber: 'Student number',
   graduationYear: 'Graduation year',
@@ -31,6 +39,7 @@ export const people = {
   enrolTitle: 'Enrol in an internship',
   needsInternship: 'A student is enrolled in an internship, so add one first.',
   noConsultant: 'No consultant',
+  deactivatedConsultant: '{{name}} (deactivated)',
   noActiveEnrollment: 'No active internship',
   noStudentsAssigned: 'No students assigned',
   studentCount_one: '{{count}} student',
@@ -60,6 +69,13 @@ export const people = {
     selected: 'Assign ({{count}})',
     confirm: 'Assign',
     done: 'Consultant updated',
+  },
+  copy: {
+    title: 'Enrol from another internship',
+    source: 'Students of',
+    hint: 'Withdrawn and deactivated students are left out.',
+    nobody: 'That internship has no more students to enrol here.',
+    keepConsultants: 'Keep their consultants',
   },
   transfer: {
     action: 'Move all students',

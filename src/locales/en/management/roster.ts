@@ -7,6 +7,7 @@ export const roster = {
   done_one: '{{count}} student enrolled',
   done_other: '{{count}} students enrolled',
   doneMessage: 'They can sign in with their e-mail address now.',
+  addWithoutFile: 'Add one student without a file',
   sample: 'Get a sample file',
   sampleName: 'Student list',
   previewFailed: 'This file could not be checked',

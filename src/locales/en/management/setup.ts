@@ -11,6 +11,8 @@ export const setup = {
   fieldCount_other: '{{count}} fields',
   activeStudents_one: '{{count}} student enrolled',
   activeStudents_other: '{{count}} students enrolled',
+  completedStudents_one: '{{count}} student has completed it',
+  completedStudents_other: '{{count}} students have completed it',
   starterPack: {
     title: 'Midwifery starter pack',
     message: 'Ready-made forms with their goals',

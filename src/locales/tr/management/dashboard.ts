@@ -8,6 +8,8 @@ export const dashboard = {
   unassignedStudents_other: '{{count}} öğrencinin danışmanı yok',
   unassignedForms_one: '{{count}} formun değerlendireni yok',
   unassignedForms_other: '{{count}} formun değerlendireni yok',
+  openProblems_one: '{{count}} sorun bildirimi çözüm bekliyor',
+  openProblems_other: '{{count}} sorun bildirimi çözüm bekliyor',
   onlyHeadCanReview: 'Değerlendirin ya da danışman atayın',
   queue_one: '{{name}}: {{count}} form bekliyor',
   queue_other: '{{name}}: {{count}} form bekliyor',

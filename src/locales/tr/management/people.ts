@@ -10,11 +10,19 @@ export const people = {
   },
   allInternships: 'Tüm stajlar',
   empty: {
-    title: 'Henüz öğrenci yok',
-    message: 'Tek tek ekleyin ya da bütün listeyi dosyadan kaydedin.',
+    noStudents: {
+      title: 'Henüz öğrenci yok',
+      message: 'Tek tek ekleyin ya da bütün listeyi dosyadan kaydedin.',
+    },
+    allAssigned: {
+      title: 'Her öğrencinin danışmanı var',
+      message: 'Danışmanı olmayan yeni öğrenciler burada görünür.',
+    },
+    noMatch: {
+      title: 'Eşleşen kişi yok',
+      message: 'Başka bir arama ya da filtre deneyin.',
+    },
   },
-  noMatch: 'Eşleşen kişi yok',
-  noMatchMessage: 'Başka bir arama ya da filtre deneyin.',
   fullName: 'Adı soyadı',
   studentNumber: 'Öğrenci no',
   graduationYear: 'Mezuniyet yılı',
@@ -31,6 +39,7 @@ export const people = {
   enrolTitle: 'Staja kaydet',
   needsInternship: 'Öğrenci bir staja kaydedilir; önce staj ekleyin.',
   noConsultant: 'Danışman yok',
+  deactivatedConsultant: '{{name}} (pasif)',
   noActiveEnrollment: 'Süren stajı yok',
   noStudentsAssigned: 'Atanmış öğrenci yok',
   studentCount_one: '{{count}} öğrenci',
@@ -60,6 +69,13 @@ export const people = {
     selected: 'Ata ({{count}})',
     confirm: 'Ata',
     done: 'Danışman güncellendi',
+  },
+  copy: {
+    title: 'Başka bir stajdan kaydet',
+    source: 'Öğrencileri alınacak staj',
+    hint: 'Stajdan çıkarılan ve pasif öğrenciler alınmaz.',
+    nobody: 'Bu stajda buraya kaydedilecek başka öğrenci yok.',
+    keepConsultants: 'Danışmanları aynı kalsın',
   },
   transfer: {
     action: 'Tüm öğrencileri devret',

@@ -7,6 +7,7 @@ export const roster = {
   done_one: '{{count}} öğrenci kaydedildi',
   done_other: '{{count}} öğrenci kaydedildi',
   doneMessage: 'Artık e-posta adresleriyle giriş yapabilirler.',
+  addWithoutFile: 'Dosya olmadan tek öğrenci ekle',
   sample: 'Örnek dosyayı al',
   sampleName: 'Öğrenci listesi',
   previewFailed: 'Bu dosya denetlenemedi',

@@ -11,6 +11,8 @@ export const setup = {
   fieldCount_other: '{{count}} alan',
   activeStudents_one: '{{count}} kayıtlı öğrenci',
   activeStudents_other: '{{count}} kayıtlı öğrenci',
+  completedStudents_one: '{{count}} öğrenci tamamladı',
+  completedStudents_other: '{{count}} öğrenci tamamladı',
   starterPack: {
     title: 'Ebelik başlangıç paketi',
     message: 'Hedefleriyle birlikte hazır formlar',

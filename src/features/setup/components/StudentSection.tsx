@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/composite/ListRow';
+import { SectionHeading } from '@/components/composite/SectionHeading';
+import { RowCard } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { EnrollmentCopySheet } from '@/features/people/components/EnrollmentCopySheet';
+
+import type { InternshipSetup } from '../hooks/useSetup';
+
+export function StudentSection({ setup }: { setup: InternshipSetup }): ReactElement {
+  const { internship, activeEnrollmentCount, completedEnrollmentCount } = setup;
+  const internshipId = internship.id;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isCopying, setIsCopying] = useState(false);
+  const addAction = {
+    label: t('people.add.student'),
+    onPress: () => navigation.navigate('StudentForm', { internshipId }),
+  };
+  const peopleRoute = { screen: 'People', params: { filter: 'students', internshipId } };
+  return (
+    <>
+      <SectionHeading
+        title={t('people.filters.students')}
+        action={internship.active ? addAction : undefined}
+      />
+      <RowCard>
+        <ListRow
+          leading={<IconTile name="people" />}
+          title={t('setup.activeStudents', { count: activeEnrollmentCount })}
+          subtitle={
+            completedEnrollmentCount > 0
+              ? t('setup.completedStudents', { count: completedEnrollmentCount })
+              : null
+          }
+          onPress={() => navigation.dispatch(StackActions.popTo('Tabs', peopleRoute))}
+        />
+        {internship.active && (
+          <ListRow
+            leading={<IconTile name="document-attach" />}
+            title={t('people.add.file')}
+            onPress={() => navigation.navigate('RosterImport')}
+          />
+        )}
+        {internship.active && setup.hasOtherInternships && (
+          <ListRow
+            leading={<IconTile name="arrow-redo" />}
+            title={t('people.copy.title')}
+            onPress={() => setIsCopying(true)}
+          />
+        )}
+      </RowCard>
+      {isCopying && <EnrollmentCopySheet target={internship} onClose={() => setIsCopying(false)} />}
+    </>
+  );
+}

@@ -20,6 +20,8 @@ CORRECTED_KEY_BY_REASON = {
     "Please check the gestation.": "gestation",
     "Please check the woman’s age.": "age",
 }
+# Each student's first birth record. Random births can miss the breech goal altogether.
+BREECH_SIMULATION_ANSWERS = {"part": "conducted", "simulated": True, "presentation": "breech"}
 
 
 @dataclass
@@ -32,6 +34,7 @@ class InternshipSimulation:
     def __post_init__(self) -> None:
         query = f"?internship_id={self.internship_id}"
         self.templates = self.client.call(HEAD_EMAIL, "GET", f"/templates{query}")["items"]
+        self.breech_trained_emails: set[str] = set()
         self.enrollment_id_by_email = {}
         for student in STUDENTS:
             (enrollment,) = self.client.call(student.email, "GET", f"/enrollments{query}")["items"]
@@ -62,6 +65,12 @@ class InternshipSimulation:
             }
             for template in templates
         ]
+        if (
+            templates[0]["preset_key"] == "birth"
+            and student.email not in self.breech_trained_emails
+        ):
+            uploads[0]["values"] |= BREECH_SIMULATION_ANSWERS
+            self.breech_trained_emails.add(student.email)
         self.send_uploads(student, uploads)
         return uploads
 

@@ -29,7 +29,12 @@ TYPICAL_RANGE_BY_KEY = {
     "temperature": (36.4, 37.1),
     "weight": (62, 88),
 }
-TRUE_PROBABILITY_BY_KEY = {"simulated": 0.04, "placenta_complete": 0.98, "skin_to_skin": 0.9}
+TRUE_PROBABILITY_BY_KEY = {
+    "simulated": 0.04,
+    "placenta_complete": 0.98,
+    "skin_to_skin": 0.9,
+    "needs_special_care": 0.3,
+}
 TEXTS_BY_KEY = {
     "supervisor": ["Midwife Hatice Koç", "Midwife Sevgi Aksoy", "Dr Canan Erdem"],
     "complaint": ["Irregular periods", "Pelvic pain", "Routine screening"],

@@ -40,12 +40,12 @@ RUNNING_INTERNSHIP = DemoInternship(
     shift_interval_days=4,
     weight_by_form_key={"birth": 6, "labour": 2, "postnatal": 4, "newborn": 4},
     goal_targets={
-        "labour_care": 8,
+        "labour_care": 7,
         "births_conducted": 16,
         "births_assisted": 4,
         "at_risk_care": 8,
         "postnatal_care": 16,
-        "healthy_newborns": 14,
-        "special_care_newborns": 3,
+        "healthy_newborns": 9,
+        "special_care_newborns": 2,
     },
 )

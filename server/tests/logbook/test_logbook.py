@@ -1,3 +1,5 @@
+from pinard.logbook.formatting import MAX_DETAIL_COUNT, summarize_answers
+from pinard.templates.fields import FieldDefinition
 from tests.support.department import BIRTH_FIELDS, BIRTH_VALUES
 from tests.support.graduation import (
     add_prior_credit,
@@ -87,3 +89,21 @@ def test_every_page_is_numbered(department):
 def test_consultant_gets_403(department):
     path = f"/students/{department.student.id}/logbook"
     assert department.consultant.request("GET", path).status_code == 403
+
+
+def test_unprinted_answers_do_not_count_toward_the_detail_limit():
+    fields = [
+        FieldDefinition(key=f"f{index}", label=f"F{index}", type="checkbox", show_in_list=True)
+        for index in range(MAX_DETAIL_COUNT + 1)
+    ]
+    values = {field.key: field is fields[-1] for field in fields}
+    assert summarize_answers(fields, values, "en") == fields[-1].label
+
+
+def test_student_prints_the_forms_of_a_withdrawn_enrollment(department):
+    create_linked_requirement(department)
+    approve_forms(department, 2)
+    department.head.patch(
+        f"/enrollments/{department.student.enrollment_id}", {"status": "withdrawn"}
+    )
+    assert read_logbook_text(department).count("Birth record") == 2

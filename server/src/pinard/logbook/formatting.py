@@ -36,4 +36,4 @@ def summarize_answers(
 ) -> str:
     listed_fields = [field for field in fields if field.show_in_list and field.key in values]
     details = [format_detail(field, values[field.key], language) for field in listed_fields]
-    return join_details(*details[:MAX_DETAIL_COUNT])
+    return join_details(*[detail for detail in details if detail][:MAX_DETAIL_COUNT])

@@ -25,16 +25,18 @@ export function GraduationFilters({ report, onChange }: GraduationFiltersProps):
   return (
     <Container gap="none">
       <Column shouldFill={isWide}>
-        <ChipBar>
-          {[...report.graduation_years, null].map((year) => (
-            <Chip
-              key={year}
-              label={year ? t('graduation.classOf', { year }) : t('common.all')}
-              isSelected={year === selectedYear}
-              onPress={() => onChange({ graduation_year: year })}
-            />
-          ))}
-        </ChipBar>
+        {report.graduation_years.length > 0 && (
+          <ChipBar>
+            {[...report.graduation_years, null].map((year) => (
+              <Chip
+                key={year}
+                label={year ? t('graduation.classOf', { year }) : t('common.all')}
+                isSelected={year === selectedYear}
+                onPress={() => onChange({ graduation_year: year })}
+              />
+            ))}
+          </ChipBar>
+        )}
       </Column>
       <Button
         variant="link"

@@ -14,17 +14,19 @@ export function TextAnswerInput(props: AnswerInputProps): ReactElement {
   const { field, frame, value, onChange, inputRef } = props;
   const { t } = useTranslation();
   const text = typeof value === 'string' ? value : '';
+  const hasWarning = !frame.error && containsContactDetails(text);
   return (
     <Column gap="sm">
       <TextField
         {...frame}
+        hint={hasWarning ? null : frame.hint}
         ref={inputRef}
         multiline={field.type === 'note'}
         autoComplete="off"
         value={text}
         onChangeText={onChange}
       />
-      {!frame.error && containsContactDetails(text) && (
+      {hasWarning && (
         <Banner tone="warning" icon="shield-half" title={t('privacy.contactDetails')} />
       )}
     </Column>

@@ -35,6 +35,11 @@ export function isAnswered(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : value !== null && value !== undefined;
 }
 
+/** A row with only its date and time is not an observation. */
+export function hasMeasurements(series: FieldDefinition, row: Answers): boolean {
+  return series.columns?.some(({ key }) => isAnswered(row[key])) ?? false;
+}
+
 function findRangeError(field: FieldDefinition, value: number): AnswerError | null {
   if (value < (field.min ?? -Infinity)) return 'below_min';
   return value > (field.max ?? Infinity) ? 'above_max' : null;
@@ -88,7 +93,8 @@ const validateSeries: Validator = (field, value, today) => {
   const rowFields = listRowFields(field);
   const errors = rows.flatMap((row) => Object.values(findAnswerErrors(rowFields, row, today)));
   if (errors.includes('national_id')) return 'national_id';
-  return errors.length > 0 ? 'invalid_row' : null;
+  if (errors.length > 0) return 'invalid_row';
+  return field.required && !rows.some((row) => hasMeasurements(field, row)) ? 'required' : null;
 };
 
 const VALIDATOR_BY_TYPE: Record<FieldDefinition['type'], Validator> = {
@@ -125,7 +131,8 @@ export function findAnswerErrors(
 
 function parseAnswer(field: FieldDefinition, input: unknown): unknown {
   if (field.type === 'series') {
-    return sortRows(toRows(input)).map((row) => parseAnswers(listRowFields(field), row));
+    const rows = toRows(input).filter((row) => hasMeasurements(field, row));
+    return sortRows(rows).map((row) => parseAnswers(listRowFields(field), row));
   }
   return field.type === 'number' && typeof input === 'string' ? parseDecimal(field, input) : input;
 }
@@ -134,7 +141,8 @@ function parseAnswer(field: FieldDefinition, input: unknown): unknown {
 export function parseAnswers(fields: FieldDefinition[], inputs: Answers): Answers {
   const answers: Answers = {};
   for (const field of fields.filter(({ key }) => isAnswered(inputs[key]))) {
-    answers[field.key] = parseAnswer(field, inputs[field.key]);
+    const answer = parseAnswer(field, inputs[field.key]);
+    if (isAnswered(answer)) answers[field.key] = answer;
   }
   return answers;
 }

@@ -1,21 +1,46 @@
 import type { FieldDefinition } from '@/api/types';
-import { parseAnswers } from '@/domain/answers';
+import { findAnswerErrors, parseAnswers } from '@/domain/answers';
 import { inferRowDate, suggestRowTime, toMinutes, toRowTime } from '@/domain/series';
 import { listTimeTicks } from '@/features/series/chartScales';
 
 const BEFORE_MIDNIGHT = { date: '2027-03-11', time: '23:45' };
 const AFTER_MIDNIGHT = { date: '2027-03-12', time: '00:15' };
+const SERIES: FieldDefinition = {
+  key: 'rows',
+  label: 'Observations',
+  type: 'series',
+  columns: [
+    { key: 'cm', label: 'Dilatation', type: 'number' },
+    { key: 'pulse', label: 'Pulse', type: 'number' },
+  ],
+};
 
 test('rows are stored in time order across midnight, with parsed numbers and no blank cell', () => {
-  const columns = [{ key: 'cm', label: 'Dilatation', type: 'number' as const }];
-  const field: FieldDefinition = { key: 'rows', label: 'Observations', type: 'series', columns };
   const rows = [
     { ...AFTER_MIDNIGHT, cm: '4,5' },
-    { ...BEFORE_MIDNIGHT, cm: ' ' },
+    { ...BEFORE_MIDNIGHT, cm: ' ', pulse: '80' },
   ];
-  expect(parseAnswers([field], { rows })).toEqual({
-    rows: [BEFORE_MIDNIGHT, { ...AFTER_MIDNIGHT, cm: 4.5 }],
+  expect(parseAnswers([SERIES], { rows })).toEqual({
+    rows: [
+      { ...BEFORE_MIDNIGHT, pulse: 80 },
+      { ...AFTER_MIDNIGHT, cm: 4.5 },
+    ],
   });
+});
+
+test('a row without measurements is not stored', () => {
+  const row = { ...BEFORE_MIDNIGHT, cm: 4 };
+  expect(parseAnswers([SERIES], { rows: [row, AFTER_MIDNIGHT] })).toEqual({ rows: [row] });
+});
+
+test('a series without measurements is not stored', () => {
+  expect(parseAnswers([SERIES], { rows: [AFTER_MIDNIGHT] })).toEqual({});
+});
+
+test('a row without measurements does not answer a required series', () => {
+  const fields = [{ ...SERIES, required: true }];
+  const errors = findAnswerErrors(fields, { rows: [AFTER_MIDNIGHT] }, AFTER_MIDNIGHT.date);
+  expect(errors).toEqual({ rows: 'required' });
 });
 
 test('a new row of a labour in progress has the current time', () => {

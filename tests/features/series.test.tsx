@@ -62,6 +62,12 @@ test('an observation out of range shows its error and blocks Submit', async () =
   await expectText('Correct the marked observations');
 });
 
+test('Done names the invalid measurement', async () => {
+  await startObservation('14');
+  await press('Done');
+  await expectText('Correct above: Dilatation');
+});
+
 test('an observation is removed after a confirmation', async () => {
   await startObservation('4');
   await press('Done');

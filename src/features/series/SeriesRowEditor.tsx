@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import type { Answers, FieldDefinition } from '@/api/types';
 import { useConfirmation } from '@/components/feedback/Confirmation';
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldFrame';
 import { ButtonRow, Column, Row } from '@/components/ui/Stack';
-import { isAnswered, type AnswerError } from '@/domain/answers';
+import { hasMeasurements, type AnswerError } from '@/domain/answers';
 import { inferRowDate, listRowFields } from '@/domain/series';
 import { useAnswerText } from '@/features/fields/hooks/useAnswerText';
 import { useFieldLayout } from '@/features/fields/hooks/useFieldLayout';
@@ -34,9 +35,11 @@ export function SeriesRowEditor(props: SeriesRowEditorProps): ReactElement {
   const requestConfirmation = useConfirmation();
   const getFieldLayout = useFieldLayout();
   const { describeAnswerError } = useAnswerText();
-  const hasAnswers = field.columns?.some(({ key }) => isAnswered(row[key])) ?? false;
+  const hasAnswers = hasMeasurements(field, row);
   const [isDateFixed, setIsDateFixed] = useState(hasAnswers);
   const [areErrorsShown, setAreErrorsShown] = useState(hasAnswers);
+  const cells = listRowFields(field, { date: t('series.date'), time: t('series.time') });
+  const invalidLabels = cells.filter(({ key }) => errors[key]).map(({ label }) => label);
 
   function updateCell(key: string, value: unknown): void {
     if (key === 'date') setIsDateFixed(true);
@@ -49,7 +52,7 @@ export function SeriesRowEditor(props: SeriesRowEditorProps): ReactElement {
 
   function finishRow(): void {
     if (!hasAnswers) onRemove();
-    else if (Object.keys(errors).length === 0) onDone();
+    else if (invalidLabels.length === 0) onDone();
     else setAreErrorsShown(true);
   }
 
@@ -66,7 +69,7 @@ export function SeriesRowEditor(props: SeriesRowEditorProps): ReactElement {
   return (
     <Column style={styles.editor}>
       <Row shouldWrap align="flex-start" gap="sm">
-        {listRowFields(field, { date: t('series.date'), time: t('series.time') }).map((cell) => {
+        {cells.map((cell) => {
           const error = (areErrorsShown || areErrorsForced) && errors[cell.key];
           const frame = {
             label: cell.label,
@@ -85,6 +88,10 @@ export function SeriesRowEditor(props: SeriesRowEditorProps): ReactElement {
           );
         })}
       </Row>
+      {/* On a phone, the invalid cell can be above the viewport when Done is pressed. */}
+      {areErrorsShown && invalidLabels.length > 0 && (
+        <FieldError message={t('series.invalidCells', { labels: invalidLabels.join(', ') })} />
+      )}
       <ButtonRow>
         <Button
           variant="dangerOutline"

@@ -4,6 +4,7 @@ export const series = {
   time: 'Observed at',
   rowCount_one: '{{count}} observation',
   rowCount_other: '{{count}} observations',
+  invalidCells: 'Correct above: {{labels}}',
   chartLabel: 'Chart of {{label}} against time. The values are listed below.',
   disclaimer: 'A record of what was observed. It gives no clinical advice.',
   before: 'Before',

@@ -4,6 +4,7 @@ export const series = {
   time: 'Gözlem saati',
   rowCount_one: '{{count}} gözlem',
   rowCount_other: '{{count}} gözlem',
+  invalidCells: 'Yukarıda düzeltin: {{labels}}',
   chartLabel: 'Zamana göre {{label}} grafiği. Değerler aşağıda listelenir.',
   disclaimer: 'Yalnızca gözlemlerin kaydıdır; klinik öneri vermez.',
   before: 'Önceki',

@@ -68,6 +68,8 @@ def run_serve(arguments: argparse.Namespace) -> None:
         server_header=False,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=10,
+        # On a busy machine a worker needs more than the default 5 s to import the app.
+        timeout_worker_healthcheck=60,
     )
 
 

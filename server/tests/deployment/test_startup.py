@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.databases import create_temporary_database
-from tests.support.production import build_environment, run_pinard
+from tests.support.production import build_environment, run_pinard, run_server
 
 
 @pytest.mark.parametrize("secret", ["", "too-short", "x" * 40])
@@ -14,6 +14,12 @@ def test_serve_refuses_an_old_schema():
     with create_temporary_database() as database_url:
         result = run_pinard(build_environment(database_url), "serve")
     assert (result.returncode, "run `pinard migrate`" in result.stderr) == (1, True)
+
+
+def test_serve_answers_with_two_workers(database_url, log_path):
+    with run_server(build_environment(database_url), log_path, worker_count=2) as client:
+        assert client.get("/health").json() == {"status": "ok"}
+    assert "died" not in log_path.read_text()
 
 
 def test_create_department_names_an_invalid_option(database_url):

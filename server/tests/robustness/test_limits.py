@@ -1,3 +1,6 @@
+import asyncio
+
+import httpx2
 import pytest
 
 MEGABYTE = 1024 * 1024
@@ -15,6 +18,33 @@ def test_body_over_2_mb_returns_413_that_names_the_limit(department, has_content
     response = department.head.request("POST", "/courses", content=content)
     assert (response.status_code, response.json()["code"]) == (413, "too_large")
     assert response.json()["details"]["max_megabytes"] == 2
+
+
+@pytest.mark.parametrize(
+    ("path", "max_megabytes"),
+    [("/submissions/batch", 2), ("/enrol/csv", 2), ("/problem-reports", 10)],
+)
+def test_endless_body_is_refused_at_the_limit(client, department, path, max_megabytes):
+    read_chunks = []
+
+    async def generate_body():
+        yield b'--x\r\nContent-Disposition: form-data; name="file"; filename="f"\r\n\r\n'
+        for index, chunk in enumerate(generate_chunks(100)):
+            read_chunks.append(index)
+            yield chunk
+
+    async def send_body():
+        headers = {
+            "Authorization": f"Bearer {department.head.token}",
+            "Content-Type": "multipart/form-data; boundary=x",
+        }
+        async with httpx2.AsyncClient(transport=httpx2.ASGITransport(client.app)) as connection:
+            return await connection.post(
+                f"http://test{path}", content=generate_body(), headers=headers
+            )
+
+    assert asyncio.run(send_body()).json()["details"]["max_megabytes"] == max_megabytes
+    assert len(read_chunks) <= max_megabytes + 1
 
 
 def test_batch_of_101_uploads_returns_422_that_names_the_limit(department):

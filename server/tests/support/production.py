@@ -43,13 +43,16 @@ def wait_until_healthy(client, process):
 
 
 @contextmanager
-def run_server(environment, log_path, program=PINARD):
+def run_server(environment, log_path, program=PINARD, worker_count=1):
     """Yield a client of `pinard serve`, which logs to `log_path`."""
     port = find_free_port()
     with (
         open(log_path, "w") as log,
         subprocess.Popen(
-            [program, "serve", "--port", str(port)], env=environment, cwd="/", stderr=log
+            [program, "serve", f"--port={port}", f"--workers={worker_count}"],
+            env=environment,
+            cwd="/",
+            stderr=log,
         ) as process,
         httpx2.Client(
             base_url=f"http://127.0.0.1:{port}",

@@ -26,7 +26,7 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
             0 AS prior_count
         FROM students
         JOIN enrollments AS e ON e.student_id = students.id,
-        -- OFFSET 0 keeps the subquery whole, so that it reads only the counting index.
+        -- OFFSET 0 keeps the subquery whole, so that each enrollment is one index lookup.
         LATERAL (SELECT * FROM submission_counts WHERE enrollment_id = e.id OFFSET 0) AS c,
         -- DISTINCT counts a submission once when two of its goals share a requirement.
         LATERAL (

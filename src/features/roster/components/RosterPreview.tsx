@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ApiError } from '@/api/ApiError';
 import { CountTile, CountTileRow } from '@/components/composite/CountTile';
@@ -84,17 +85,20 @@ export function RosterPreview({ roster, isImported }: RosterPreviewProps): React
               message={t('roster.doneMessage')}
             />
           )}
-          <CountTileRow>
-            {TILES.map(({ status, icon }) => (
-              <CountTile
-                key={status}
-                label={t(`roster.status.${status}`)}
-                count={listRows(roster, status).length}
-                icon={icon}
-                tone={TONE_BY_STATUS[status]}
-              />
-            ))}
-          </CountTileRow>
+          {/* No row is focusable, and a keyboard needs a focus target to scroll the list. */}
+          <View tabIndex={0}>
+            <CountTileRow>
+              {TILES.map(({ status, icon }) => (
+                <CountTile
+                  key={status}
+                  label={t(`roster.status.${status}`)}
+                  count={listRows(roster, status).length}
+                  icon={icon}
+                  tone={TONE_BY_STATUS[status]}
+                />
+              ))}
+            </CountTileRow>
+          </View>
           {roster.ignored_columns.length > 0 && (
             <Banner
               tone="neutral"

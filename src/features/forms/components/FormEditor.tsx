@@ -28,6 +28,10 @@ import { useScrollToField } from '../hooks/useScrollToField';
 import { FormNotice } from './FormNotice';
 import { MatchedGoals } from './MatchedGoals';
 
+function waitForNextPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -58,22 +62,24 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
     });
   }, [draft.notice, setError, subscribe, writer]);
 
-  function leave(message: string): void {
-    Keyboard.dismiss();
+  /** Paints the confirmation before the screen below renders, which is slow with many forms. */
+  async function leave(message: string): Promise<void> {
     showSnackbar(message);
+    await waitForNextPaint();
+    Keyboard.dismiss();
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function saveDraft(): Promise<void> {
     writer.update({});
-    if (await writer.flush()) leave(t('editor.saved'));
+    if (await writer.flush()) await leave(t('editor.saved'));
   }
 
   const submit = handleSubmit(
     async () => {
       if (!(await writer.submit())) return;
-      leave(t('editor.submitted'));
+      await leave(t('editor.submitted'));
       void syncEngine.synchronize();
     },
     (errors) => {

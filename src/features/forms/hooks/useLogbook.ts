@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -22,8 +22,9 @@ export function usePlacement(enrollmentId: string | undefined): Placement | unde
   return usePlacements().find(({ enrollment }) => enrollment.id === enrollmentId);
 }
 
+/** Deferred, so that listing hundreds of forms never delays a keystroke or a confirmation. */
 export function useForms(): StudentForm[] {
-  const state = useStore(useStudentData().logbook.state);
+  const state = useDeferredValue(useStore(useStudentData().logbook.state));
   return useMemo(() => listForms(state), [state]);
 }
 

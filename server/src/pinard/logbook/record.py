@@ -11,7 +11,6 @@ from sqlalchemy import Row, select
 from pinard.courses.models import Course
 from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
-from pinard.errors import ForbiddenError
 from pinard.goals.models import Goal
 from pinard.internships.models import Internship
 from pinard.requirements.prior_credits import list_prior_credits
@@ -22,6 +21,7 @@ from pinard.templates.models import Template
 from pinard.templates.schemas import TemplateResponse
 from pinard.templates.service import list_template_versions
 from pinard.users.models import User
+from pinard.users.roles import require_role
 
 
 @dataclass(frozen=True)
@@ -136,8 +136,7 @@ def load_internships(
 
 def load_logbook_record(transaction: Transaction, student_id: UUID) -> LogbookRecord:
     user = transaction.user
-    if user.role == "consultant":
-        raise ForbiddenError("role=consultant cannot read every enrollment of a logbook")
+    require_role(transaction, "student", "head")
     requirements = list_requirement_progress(transaction, student_id)
     student = user if user.role == "student" else transaction.get_row(User, student_id)
     time_zone = ZoneInfo(user.department_timezone)

@@ -11,7 +11,6 @@ from pydantic import BaseModel
 
 from pinard.database import Transaction
 from pinard.dependencies import Caller, CallerDependency, LanguageDependency
-from pinard.errors import ForbiddenError
 from pinard.exports import submissions
 from pinard.exports.csv_export import CSV_RESPONSES
 from pinard.reports import department, options, students, tables, weeks
@@ -30,6 +29,7 @@ from pinard.reports.schemas import (
     WeeklySubmissionRow,
 )
 from pinard.schemas import Language, Page
+from pinard.users.roles import require_role
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
@@ -41,8 +41,7 @@ InternshipParameters = Annotated[InternshipReportQuery, Query()]
 @contextmanager
 def begin_report(caller: Caller) -> Iterator[Transaction]:
     with caller.begin() as transaction:
-        if transaction.user.role == "student":
-            raise ForbiddenError("role=student cannot read reports")
+        require_role(transaction, "consultant", "head")
         yield transaction
 
 

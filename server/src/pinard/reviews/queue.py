@@ -1,16 +1,15 @@
 from sqlalchemy import func, select
 
 from pinard.database import Transaction
-from pinard.errors import ForbiddenError
 from pinard.reviews.schemas import QueueSummary
 from pinard.submissions.filters import build_filter_conditions, build_scope_conditions
 from pinard.submissions.models import Submission
 from pinard.submissions.schemas import SubmissionScope
+from pinard.users.roles import require_role
 
 
 def summarize_queue(transaction: Transaction, scope: SubmissionScope) -> QueueSummary:
-    if transaction.user.role == "student":
-        raise ForbiddenError("role=student has no review queue")
+    require_role(transaction, "consultant", "head")
     statement = select(
         func.count().label("pending_count"),
         func.min(Submission.submitted_at).label("oldest_submitted_at"),

@@ -6,11 +6,12 @@ from sqlalchemy import text
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
-from pinard.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
+from pinard.errors import ApiError, ConflictError, InvalidInputError
 from pinard.reviews.schemas import ReviewRequest, ReviewTarget
 from pinard.submissions.models import Submission
 from pinard.submissions.queries import build_forbidden_error, load_submissions
 from pinard.submissions.schemas import BatchResult, SubmissionResponse
+from pinard.users.roles import require_role
 
 Decision = Literal["approved", "rejected"]
 
@@ -58,8 +59,7 @@ def decide_submissions(
     decision: Decision,
     reason: str | None = None,
 ) -> list[BatchResult]:
-    if transaction.user.role == "student":
-        raise ForbiddenError("role=student cannot review submissions")
+    require_role(transaction, "consultant", "head")
     submission_ids = [target.id for target in targets]
     decided_ids = transaction.session.scalars(
         DECIDE_PENDING,
@@ -96,8 +96,7 @@ def review_submission(
 def revert_submission(
     transaction: Transaction, submission_id: UUID, reason: str
 ) -> SubmissionResponse:
-    if transaction.user.role != "head":
-        raise ForbiddenError(f"role={transaction.user.role} cannot revert submissions")
+    require_role(transaction, "head")
     submission = transaction.get_row(Submission, submission_id, lock=True)
     if submission.status != "approved":
         raise ConflictError("not_approved", f"submission has status={submission.status}")

@@ -24,6 +24,7 @@ from pinard.submissions.models import Submission, SubmissionRevision
 from pinard.submissions.queries import build_forbidden_error, load_submissions
 from pinard.submissions.schemas import BatchResult, SubmissionUpload
 from pinard.templates.values import keep_answers
+from pinard.users.roles import require_role
 
 IS_ANY_STORED = text("SELECT EXISTS (SELECT FROM submissions WHERE id = ANY(CAST(:ids AS uuid[])))")
 # `DO NOTHING` skips an id that belongs to another user; that item is then reported as 403.
@@ -127,8 +128,7 @@ def write_rows(transaction: Transaction, rows: list[dict[str, Any]], *, are_new:
 def upload_submissions(
     transaction: Transaction, uploads: Sequence[SubmissionUpload]
 ) -> list[BatchResult]:
-    if transaction.user.role != "student":
-        raise ForbiddenError(f"role={transaction.user.role} cannot upload submissions")
+    require_role(transaction, "student")
     # Serialises the uploads of one student, who may use two devices at once.
     transaction.lock(str(transaction.user.id))
     submission_ids = [upload.id for upload in uploads]

@@ -5,7 +5,6 @@ from sqlalchemy import text
 from pinard.database import Transaction
 from pinard.enrollments.schemas import EnrollmentQuery
 from pinard.enrollments.service import list_enrollments
-from pinard.errors import ForbiddenError
 from pinard.goals.schemas import GoalQuery
 from pinard.goals.service import list_goal_progress
 from pinard.internships.service import list_internships
@@ -14,6 +13,7 @@ from pinard.requirements.totals import list_requirement_progress
 from pinard.submissions.queries import load_visible_submissions_json
 from pinard.sync.schemas import Snapshot
 from pinard.templates.service import list_template_versions
+from pinard.users.roles import require_role
 
 SERVER_VERSION = version("pinard")
 
@@ -42,8 +42,7 @@ HASH_ROW_VERSIONS = text(
 
 def compute_etag(transaction: Transaction) -> str:
     """Call before `build_snapshot_json`: a write between the two then only repeats a download."""
-    if transaction.user.role != "student":
-        raise ForbiddenError(f"role={transaction.user.role} has no snapshot")
+    require_role(transaction, "student")
     row_hash = transaction.session.scalar(HASH_ROW_VERSIONS)
     return f'W/"{SERVER_VERSION}-{transaction.today}-{row_hash}"'
 

@@ -3,7 +3,7 @@ from pinard.errors import ForbiddenError
 from pinard.schemas import Role
 
 
-def require_role(transaction: Transaction, role: Role) -> None:
+def require_role(transaction: Transaction, *roles: Role) -> None:
     """Refuse a route that has no meaning for the other roles, whatever rows they can read."""
-    if transaction.user.role != role:
-        raise ForbiddenError(f"role={transaction.user.role} is not the required role={role}")
+    if transaction.user.role not in roles:
+        raise ForbiddenError(f"role={transaction.user.role} is not one of roles={roles}")

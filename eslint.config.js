@@ -40,6 +40,14 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     rules: {
       ...restrictImports(GLUESTACK),
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=/^\\s+$/]',
+          message: 'A string outside <Text> crashes on a phone.',
+        },
+      ],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
       '@typescript-eslint/explicit-function-return-type': [

@@ -5,7 +5,7 @@ import type { GoalProgress, Page } from '@/api/types';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import { createDepartment, type Department } from '@tests/support/department';
 import { createLinkedRequirement } from '@tests/support/graduation';
-import { pickOption } from '@tests/support/pickers';
+import { pickOption } from '@tests/support/formInputs';
 
 let department: Department;
 

@@ -1,6 +1,6 @@
 import { expectText, launchAppAs, press, startForm, typeInto } from '@tests/support/app';
 import { createDepartment, type Department } from '@tests/support/department';
-import { pickOption } from '@tests/support/pickers';
+import { pickOption } from '@tests/support/formInputs';
 
 let department: Department;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CHART_PADDING, useAxisStyles } from './useAxisStyles';
-import type { Victory } from './useVictory';
+import type { Victory } from './victoryQuery';
 
 const MIN_TICK_SPACING = 56;
 const MAX_BAR_WIDTH = 56;

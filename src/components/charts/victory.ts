@@ -1,5 +1,5 @@
 /**
- * Every Victory component that the app draws with. Load it only through `useVictory.ts`: Metro moves
+ * Every Victory component that the app draws with. Load it only through `victoryQuery.ts`: Metro moves
  * a module that two lazy chunks import into the bundle that every visitor downloads first.
  */
 export { VictoryAxis } from 'victory-native/lib/components/victory-axis';

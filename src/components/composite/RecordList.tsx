@@ -111,6 +111,7 @@ export function RecordList<Item>(props: RecordListProps<Item>): ReactElement {
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

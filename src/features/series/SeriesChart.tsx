@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Answers } from '@/api/types';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { CHART_PADDING, useAxisStyles } from '@/components/charts/useAxisStyles';
-import { victoryQueryOptions, type Victory } from '@/components/charts/useVictory';
+import { victoryQueryOptions, type Victory } from '@/components/charts/victoryQuery';
 import { Banner } from '@/components/feedback/Banner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

@@ -11,7 +11,7 @@ export const editor = {
     failed: 'Not saved',
   },
   countsToward: 'Counts toward {{titles}}',
-  countsTowardNothing: 'These answers do not count toward a goal',
+  countsTowardNothing: 'These answers count toward no goal yet',
   startedOn: 'Day you started this form',
   startedOnHint: 'It must be within the internship, and not in the future.',
 };

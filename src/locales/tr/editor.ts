@@ -11,7 +11,7 @@ export const editor = {
     failed: 'Kaydedilemedi',
   },
   countsToward: 'Sayılacağı hedefler: {{titles}}',
-  countsTowardNothing: 'Bu yanıtlar bir hedefe sayılmıyor',
+  countsTowardNothing: 'Bu yanıtlar henüz bir hedefe sayılmıyor',
   startedOn: 'Formu başlattığınız gün',
   startedOnHint: 'Staj tarihleri içinde olmalı, gelecekte olmamalıdır.',
 };

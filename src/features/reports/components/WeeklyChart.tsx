@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { StackedBarChart } from '@/components/charts/StackedBarChart';
-import { victoryQueryOptions } from '@/components/charts/useVictory';
+import { victoryQueryOptions } from '@/components/charts/victoryQuery';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ApiError } from '@/api/ApiError';
 import { CountTile, CountTileRow } from '@/components/composite/CountTile';
@@ -85,20 +84,17 @@ export function RosterPreview({ roster, isImported }: RosterPreviewProps): React
               message={t('roster.doneMessage')}
             />
           )}
-          {/* No row is focusable, and a keyboard needs a focus target to scroll the list. */}
-          <View tabIndex={0}>
-            <CountTileRow>
-              {TILES.map(({ status, icon }) => (
-                <CountTile
-                  key={status}
-                  label={t(`roster.status.${status}`)}
-                  count={listRows(roster, status).length}
-                  icon={icon}
-                  tone={TONE_BY_STATUS[status]}
-                />
-              ))}
-            </CountTileRow>
-          </View>
+          <CountTileRow>
+            {TILES.map(({ status, icon }) => (
+              <CountTile
+                key={status}
+                label={t(`roster.status.${status}`)}
+                count={listRows(roster, status).length}
+                icon={icon}
+                tone={TONE_BY_STATUS[status]}
+              />
+            ))}
+          </CountTileRow>
           {roster.ignored_columns.length > 0 && (
             <Banner
               tone="neutral"

@@ -1,4 +1,4 @@
-import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 
 export type Victory = typeof import('./victory');
 
@@ -9,8 +9,3 @@ export const victoryQueryOptions = queryOptions({
   staleTime: 'static',
   gcTime: Infinity,
 });
-
-/** Suspends until the chart library has loaded. */
-export function useVictory(): Victory {
-  return useSuspenseQuery(victoryQueryOptions).data;
-}

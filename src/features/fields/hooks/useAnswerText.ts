@@ -57,8 +57,9 @@ export function useAnswerText(): AnswerText {
               const value = values[field.key];
               if (field.type === 'checkbox') return value === true && field.label;
               const text = formatAnswer(field, value);
-              const isBareNumber = field.type === 'number' && !field.unit;
-              return text && isBareNumber ? `${field.label} ${text}` : text;
+              if (!text || field.type !== 'number') return text;
+              // A no-break space keeps the number on one line with its unit or label.
+              return field.unit ? text.replace(' ', '\u00a0') : `${field.label}\u00a0${text}`;
             }),
         ),
       describeAnswerError: (field, code) =>

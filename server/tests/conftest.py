@@ -30,6 +30,8 @@ def sql(database_url):
     with psycopg.connect(database_url, autocommit=True) as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(f"DELETE FROM {table.name}")
+        # Deleting submissions writes this table again.
+        connection.execute("DELETE FROM submission_counts")
         yield connection
 
 

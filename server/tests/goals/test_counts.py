@@ -48,3 +48,17 @@ def test_stored_counts_equal_a_recount_after_concurrent_changes(department, sql)
     with ThreadPoolExecutor(8) as executor:
         list(executor.map(run_workflow, range(60)))
     assert sql.execute(STORED_COUNTS).fetchall() == sql.execute(RECOUNT).fetchall()
+
+
+def test_submission_deleted_by_an_operator_is_no_longer_counted(department, sql):
+    department.submit()
+    sql.execute("DELETE FROM submissions")
+    assert department.student.list_items("/goals")[0]["pending_count"] == 0
+
+
+def test_new_template_does_not_wait_for_an_upload_in_progress(department, sql):
+    with sql.transaction(), ThreadPoolExecutor(1) as executor:
+        sql.execute("LOCK TABLE submissions IN ROW EXCLUSIVE MODE")
+        sql.execute("SET LOCAL idle_in_transaction_session_timeout = '30s'")
+        creation = executor.submit(department.head.post, "/templates", department.build_template())
+        assert creation.result(timeout=20)["version"] == 1

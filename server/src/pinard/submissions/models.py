@@ -75,7 +75,7 @@ class SubmissionRevision(Base):
 
 
 class SubmissionCount(Base):
-    """Submissions per enrollment and set of matched goals. Every total is a sum over this table.
+    """Submissions per enrollment and set of matched goals. Goal totals are sums over this table.
 
     Only the triggers of `counting.sql` write it, in the transaction that changes a submission.
     """

@@ -28,8 +28,16 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     changed_template_id uuid := coalesce(NEW.template_id, OLD.template_id);
 BEGIN
-    -- Waits for uploads and reviews and holds off new ones, so that none misses the new rule or
-    -- deadlocks with the update below. Reads continue.
+    -- No other transaction can upload to a template that this one has created.
+    IF EXISTS (
+        SELECT FROM templates
+        WHERE id = changed_template_id AND current_version = 1 AND xmin = pg_current_xact_id()::xid
+    ) AND NOT EXISTS (SELECT FROM submissions WHERE template_id = changed_template_id) THEN
+        RETURN NULL;
+    END IF;
+
+    -- Waits for uploads and reviews and blocks new ones, so that none misses the new rule or
+    -- deadlocks with the update below.
     LOCK TABLE submissions IN EXCLUSIVE MODE;
     UPDATE submissions SET goal_ids = match_goal_ids(template_id, "values")
     WHERE template_id = changed_template_id AND goal_ids <> match_goal_ids(template_id, "values");
@@ -75,6 +83,11 @@ REFERENCING NEW TABLE AS changed_rows
 FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('1');
 
 CREATE TRIGGER discount_replaced_rows AFTER UPDATE ON submissions
+REFERENCING OLD TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('-1');
+
+-- The API deletes no submission, but an operator can.
+CREATE TRIGGER discount_deleted_rows AFTER DELETE ON submissions
 REFERENCING OLD TABLE AS changed_rows
 FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('-1');
 

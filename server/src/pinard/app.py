@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.responses import RedirectResponse
 
 from pinard.clock import Clock
@@ -17,6 +16,7 @@ from pinard.errors import ErrorResponse
 from pinard.events.hub import EventHub
 from pinard.mail import Mailer
 from pinard.middleware.body_limit import BodyLimitMiddleware
+from pinard.middleware.compression import CompressionMiddleware
 from pinard.middleware.headers import ResponseHeadersMiddleware
 from pinard.middleware.request_log import RequestLogMiddleware
 from pinard.routers import ROUTERS
@@ -53,7 +53,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock) -> FastAPI:
     engine = create_request_engine(settings.database_url)
     app.state.resources = Resources(settings, engine, mailer, clock)
     app.state.event_hub = EventHub(settings.database_url)
-    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(CompressionMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)

@@ -28,8 +28,14 @@ import { useScrollToField } from '../hooks/useScrollToField';
 import { FormNotice } from './FormNotice';
 import { MatchedGoals } from './MatchedGoals';
 
+// A hidden app paints nothing.
+const PAINT_TIMEOUT_MS = 200;
+
 function waitForNextPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  return new Promise((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    setTimeout(resolve, PAINT_TIMEOUT_MS);
+  });
 }
 
 export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement {
@@ -63,7 +69,7 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
   }, [draft.notice, setError, subscribe, writer]);
 
   /** Paints the confirmation before the screen below renders, which is slow with many forms. */
-  async function leave(message: string): Promise<void> {
+  async function confirmAndClose(message: string): Promise<void> {
     showSnackbar(message);
     await waitForNextPaint();
     Keyboard.dismiss();
@@ -73,13 +79,13 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
 
   async function saveDraft(): Promise<void> {
     writer.update({});
-    if (await writer.flush()) await leave(t('editor.saved'));
+    if (await writer.flush()) await confirmAndClose(t('editor.saved'));
   }
 
   const submit = handleSubmit(
     async () => {
       if (!(await writer.submit())) return;
-      await leave(t('editor.submitted'));
+      await confirmAndClose(t('editor.submitted'));
       void syncEngine.synchronize();
     },
     (errors) => {

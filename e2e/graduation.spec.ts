@@ -140,7 +140,6 @@ test('two internships and prior credit meet a requirement, and every total agree
   expect(row[header.indexOf('Births conducted (40)')]).toBe('41');
 
   await student.reload();
-  await student.getByRole('radio', { name: 'Graduation' }).click();
   await expect(getScreen(student)).toContainText('41 / 403 approved · 38 prior credit');
   await expectText(student, '1 of 11 requirements met');
 
@@ -148,6 +147,15 @@ test('two internships and prior credit meet a requirement, and every total agree
   expect(pdfText).toContain('Gülşah Işık');
   expect(pdfText).toContain('Births conducted 40 3 38 41 Met');
   expect(pdfText.match(/Birth record/g)).toHaveLength(3);
+});
+
+test('the graduation view has its own URL', async ({ department, openApp }) => {
+  const page = await openApp(department.student, { path: 'goals' });
+  const option = page.getByRole('radio', { name: 'Graduation' });
+  await option.click();
+  await expect(page).toHaveURL(/\/app\/goals\/graduation$/);
+  await page.reload();
+  await expect(option).toBeChecked();
 });
 
 test('labour observations across midnight are entered offline and plotted', async ({

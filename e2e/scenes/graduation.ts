@@ -14,25 +14,18 @@ async function findLabourId({ api }: Account) {
   return items.find(({ title }) => title === 'Labour follow-up')?.id;
 }
 
-function openGraduation({ page, text }: SceneContext) {
-  return page.getByRole('radio', { name: text.graduation.title }).click();
-}
-
 function scrollToText({ page }: SceneContext, text: string) {
   const element = getScreen(page).getByText(text, { exact: true }).first();
   return element.evaluate((node) => node.scrollIntoView());
 }
 
 export const scenes: Scene[] = [
-  { name: 'goals-graduation', role: 'student', path: 'goals', prepare: openGraduation },
+  { name: 'goals-graduation', role: 'student', path: 'goals/graduation' },
   {
     name: 'goals-logbook',
     role: 'student',
-    path: 'goals',
-    async prepare(context) {
-      await openGraduation(context);
-      await scrollToText(context, context.text.graduation.logbook.title);
-    },
+    path: 'goals/graduation',
+    prepare: (context) => scrollToText(context, context.text.graduation.logbook.title),
   },
   {
     name: 'series-editor',

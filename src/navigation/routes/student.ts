@@ -13,7 +13,7 @@ declare module '../types' {
   interface TabParams {
     Home: undefined;
     Forms: { status?: FormStatus } | undefined;
-    Goals: undefined;
+    Goals: { view?: 'graduation' } | undefined;
   }
   interface StackParams {
     TemplatePicker: undefined;
@@ -47,7 +47,7 @@ export const tabs: TabDefinition[] = [
   },
   {
     name: 'Goals',
-    path: 'goals',
+    path: 'goals/:view?',
     roles: ['student'],
     component: GoalsScreen,
     labelKey: 'goals.title',

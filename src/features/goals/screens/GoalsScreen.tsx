@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { joinDetails } from '@/domain/text';
 import { useCatalog, useForms, usePlacements } from '@/features/forms/hooks/useLogbook';
 import { GraduationHero, OwnGraduation } from '@/features/graduation/components/OwnGraduation';
 import { FirstSyncPlaceholder } from '@/features/sync/components/FirstSyncPlaceholder';
+import type { ScreenProps, TabParamList } from '@/navigation/types';
 import type { Placement } from '@/offline/placements';
 import { useSession } from '@/providers/sessionContext';
 import { useStudentData } from '@/providers/studentDataContext';
@@ -77,13 +79,14 @@ function InternshipGoals({ placements, placement, onSelect }: InternshipGoalsPro
   );
 }
 
-export function GoalsScreen(): ReactElement {
+export function GoalsScreen({ route }: ScreenProps<'Goals'>): ReactElement {
+  const isGraduation = route.params?.view === 'graduation';
   const { t } = useTranslation();
+  const tabNavigation = useNavigation<NavigationProp<TabParamList, 'Goals'>>();
   const { syncEngine } = useStudentData();
   const { department } = useSession().profile;
   const catalog = useCatalog();
   const placements = usePlacements();
-  const [isGraduation, setIsGraduation] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const placement =
     placements.find(({ enrollment }) => enrollment.id === selectedId) ?? placements[0];
@@ -109,7 +112,7 @@ export function GoalsScreen(): ReactElement {
             { value: true, label: t('graduation.title') },
           ]}
           value={isGraduation}
-          onChange={setIsGraduation}
+          onChange={(value) => tabNavigation.setParams({ view: value ? 'graduation' : undefined })}
         />
         {!catalog && <FirstSyncPlaceholder />}
         {catalog && isGraduation && <OwnGraduation requirements={requirements} />}

@@ -90,6 +90,20 @@ test('all students of a consultant move to another', async () => {
   expect(await listEnrollments()).toMatchObject([{ consultant_name: 'Meryem Çelik' }]);
 });
 
+test('the audit log names the new consultant of a student', async () => {
+  const { head, consultant } = department;
+  const successor = await createConsultant(head, 'Meryem Çelik');
+  await head.api.post('/enrollments/transfer', {
+    from_consultant_id: consultant.profile.id,
+    to_consultant_id: successor.profile.id,
+  });
+  await openPeople();
+  await press(/^Staff/, 'radio');
+  await press(new RegExp(head.profile.full_name));
+  await press(/Audit log/);
+  await expectText(/Elif Kaya.*EBE-402.*new consultant: Meryem Çelik/);
+});
+
 test('a withdrawal is confirmed, and appears in the audit log', async () => {
   await openPeople();
   await openPerson(/Elif Kaya/);

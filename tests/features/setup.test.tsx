@@ -80,6 +80,22 @@ describe('in a department with a template', () => {
     expect(items).toMatchObject([{ status: 'completed' }]);
   });
 
+  test('an internship that is closed early is shown as ended on the same day', async () => {
+    await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+    await openInternship(department);
+    await expectText('Ended');
+    expect(screen.queryByText('Running')).toBeNull();
+  });
+
+  test('a later last day reopens a closed internship', async () => {
+    await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+    await openInternship(department);
+    await press('Edit');
+    await pickDate('Last day', getDate(7));
+    await press('Save');
+    await expectText('1 student enrolled');
+  });
+
   test('a new course for a copy starts with the title of the old one', async () => {
     const { items } = await department.head.api.get<Page<Course>>('/courses');
     await openInternship(department);

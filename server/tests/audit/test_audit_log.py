@@ -24,6 +24,20 @@ def test_withdrawal_has_its_own_action(department):
     assert (event["student_name"], event["entity_name"]) == ("Elif", "EBE-402")
 
 
+def test_reassignment_names_the_new_consultant(department):
+    path = f"/enrollments/{department.student.enrollment_id}"
+    department.head.patch(path, {"consultant_id": department.other_consultant.id})
+    (event,) = list_events(department, action="assigned")
+    assert (event["student_name"], event["consultant_name"]) == ("Elif", "Berna")
+
+
+def test_removal_of_a_consultant_has_its_own_action(department):
+    path = f"/enrollments/{department.student.enrollment_id}"
+    department.head.patch(path, {"consultant_id": None})
+    (event,) = list_events(department, action="unassigned")
+    assert (event["student_name"], event["consultant_name"]) == ("Elif", None)
+
+
 def test_date_filter_uses_the_date_of_the_department(department, clock):
     clock.now = clock.now.replace(month=3, day=20, hour=22)
     department.create_goal("Night goal", 5)

@@ -26,6 +26,20 @@ def close_internship(department, internship=None, **body):
     return department.head.request("POST", path, body)
 
 
+def move_end_date(department, end_date):
+    path = f"/internships/{department.internship['id']}"
+    return department.head.patch(path, {"end_date": end_date.isoformat()})
+
+
+def list_enrollment_statuses(department):
+    return sorted(row["status"] for row in department.head.list_items("/enrollments"))
+
+
+def withdraw_student(department):
+    path = f"/enrollments/{department.student.enrollment_id}"
+    department.head.patch(path, {"status": "withdrawn"})
+
+
 def test_copy_has_the_current_fields_and_rules_that_name_its_own_goals(department):
     conditions = {"part": "conducted"}
     source = department.update_template(
@@ -47,11 +61,27 @@ def test_copy_omits_enrollments_and_deactivated_goals(department):
 
 def test_close_completes_only_active_enrollments(department):
     department.enrol_student("Ece")
-    path = f"/enrollments/{department.student.enrollment_id}"
-    department.head.patch(path, {"status": "withdrawn"})
+    withdraw_student(department)
     close_internship(department)
-    statuses = {row["status"] for row in department.head.list_items("/enrollments")}
-    assert statuses == {"completed", "withdrawn"}
+    assert list_enrollment_statuses(department) == ["completed", "withdrawn"]
+
+
+def test_close_sets_is_closed_and_ends_the_internship_today(department, clock):
+    internship = close_internship(department).json()
+    assert (internship["is_closed"], internship["end_date"]) == (True, clock.now.date().isoformat())
+
+
+def test_future_end_date_reopens_the_internship_and_its_completed_enrollments(department, clock):
+    department.enrol_student("Ece")
+    withdraw_student(department)
+    close_internship(department)
+    assert move_end_date(department, clock.now.date() + timedelta(days=1))["is_closed"] is False
+    assert list_enrollment_statuses(department) == ["active", "withdrawn"]
+
+
+def test_past_end_date_keeps_the_internship_closed(department, clock):
+    close_internship(department)
+    assert move_end_date(department, clock.now.date() - timedelta(days=1))["is_closed"] is True
 
 
 def test_form_started_before_closing_is_accepted_as_late(department, clock):

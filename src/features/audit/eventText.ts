@@ -11,7 +11,7 @@ export function describeAction(t: TFunction, { entity, action }: AuditEvent): st
   return `${t(`audit.entities.${entity}`)}: ${actionText}`;
 }
 
-/** Names the record, and the changed columns or the new version. */
+/** Names the record, and the changed columns, the new consultant or the new version. */
 export function describeSubject(t: TFunction, event: AuditEvent): string {
   const { columns = [], version } = event.details as { columns?: string[]; version?: number };
   const columnNames = columns
@@ -20,6 +20,7 @@ export function describeSubject(t: TFunction, event: AuditEvent): string {
   return joinDetails(
     event.student_id !== event.actor_id && event.student_name,
     event.entity_name,
+    event.consultant_name && t('audit.newConsultant', { name: event.consultant_name }),
     columnNames.join(', '),
     version !== undefined && t('setup.version', { version }),
   );

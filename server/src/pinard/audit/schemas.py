@@ -30,3 +30,4 @@ class AuditEventResponse(ResponseModel):
     entity_name: str | None = Field(description="The current name, title or code of the entity.")
     student_id: UUID | None
     student_name: str | None
+    consultant_name: str | None = Field(description="The new consultant of `action=assigned`.")

@@ -59,6 +59,7 @@ STUDENT_ID = build_entity_lookup(
     prior_credit=select(AuditEvent.details["student_id"].as_string().cast(Uuid)),
     problem_report=select(ProblemReport.reporter_id).where(ProblemReport.id == ENTITY_ID),
 )
+CONSULTANT_ID = AuditEvent.details["consultant_id"].as_string().cast(Uuid)
 
 
 def list_audit_events(transaction: Transaction, query: AuditQuery) -> Page[AuditEventResponse]:
@@ -73,6 +74,7 @@ def list_audit_events(transaction: Transaction, query: AuditQuery) -> Page[Audit
         ENTITY_NAME.label("entity_name"),
         STUDENT_ID.label("student_id"),
         user_name.where(User.id == STUDENT_ID).scalar_subquery().label("student_name"),
+        user_name.where(User.id == CONSULTANT_ID).scalar_subquery().label("consultant_name"),
     ).filter_by(**filters)
     timezone = ZoneInfo(transaction.user.department_timezone)
     if query.from_date:

@@ -8,10 +8,15 @@ from pinard.audit.recording import record_events
 from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
 from pinard.enrollments.schemas import AssignmentRequest, AssignmentResponse, TransferRequest
-from pinard.enrollments.service import require_active_reviewer
-from pinard.errors import ForbiddenError
+from pinard.errors import ForbiddenError, InvalidInputError
 from pinard.submissions.models import Submission
 from pinard.users.models import User
+
+
+def require_active_reviewer(transaction: Transaction, consultant_id: UUID) -> None:
+    consultant = transaction.get_row(User, consultant_id)
+    if consultant.role == "student" or not consultant.active:
+        raise InvalidInputError({"consultant_id": "not_active_staff"})
 
 
 def set_consultant(
@@ -25,7 +30,11 @@ def set_consultant(
         .values(consultant_id=consultant_id)
         .returning(Enrollment.id)
     ).all()
-    record_events(transaction, "enrollment", changed_ids, "updated", {"columns": ["consultant_id"]})
+    if consultant_id:
+        details = {"consultant_id": str(consultant_id)}
+        record_events(transaction, "enrollment", changed_ids, "assigned", details)
+    else:
+        record_events(transaction, "enrollment", changed_ids, "unassigned")
     return AssignmentResponse(changed_count=len(changed_ids))
 
 

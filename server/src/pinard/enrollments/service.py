@@ -1,12 +1,18 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
-from pinard.audit.recording import record_events, update_audited_row
+from pinard.audit.recording import record_events
 from pinard.database import Transaction
+from pinard.enrollments.assignment import set_consultant
 from pinard.enrollments.models import Enrollment
-from pinard.enrollments.schemas import EnrollmentQuery, EnrollmentResponse, EnrollmentUpdate
-from pinard.errors import InvalidInputError
+from pinard.enrollments.schemas import (
+    EnrollmentQuery,
+    EnrollmentResponse,
+    EnrollmentStatus,
+    EnrollmentUpdate,
+)
 from pinard.users.models import User
 
 
@@ -22,24 +28,36 @@ def list_enrollments(transaction: Transaction, query: EnrollmentQuery) -> list[E
     ]
 
 
-def require_active_reviewer(transaction: Transaction, consultant_id: UUID) -> None:
-    consultant = transaction.get_row(User, consultant_id)
-    if consultant.role == "student" or not consultant.active:
-        raise InvalidInputError({"consultant_id": "not_active_staff"})
+def record_status_events(
+    transaction: Transaction, enrollment_ids: Sequence[UUID], status: EnrollmentStatus
+) -> None:
+    action = "reactivated" if status == "active" else status
+    record_events(transaction, "enrollment", enrollment_ids, action)
+
+
+def replace_enrollment_status(
+    transaction: Transaction,
+    internship_id: UUID,
+    old_status: EnrollmentStatus,
+    new_status: EnrollmentStatus,
+) -> None:
+    changed_ids = transaction.session.scalars(
+        update(Enrollment)
+        .where(Enrollment.internship_id == internship_id, Enrollment.status == old_status)
+        .values(status=new_status)
+        .returning(Enrollment.id)
+    ).all()
+    record_status_events(transaction, changed_ids, new_status)
 
 
 def update_enrollment(
     transaction: Transaction, enrollment_id: UUID, request: EnrollmentUpdate
 ) -> EnrollmentResponse:
     enrollment = transaction.get_row(Enrollment, enrollment_id, lock=True)
-    if request.consultant_id:
-        require_active_reviewer(transaction, request.consultant_id)
-    changes = request.get_changes("consultant_id")
-    status = changes.pop("status", enrollment.status)
-    update_audited_row(transaction, "enrollment", enrollment, changes)
-    if transaction.update_row(enrollment, {"status": status}):
-        action = "reactivated" if status == "active" else status
-        record_events(transaction, "enrollment", [enrollment.id], action)
+    if "consultant_id" in request.model_fields_set:
+        set_consultant(transaction, request.consultant_id, Enrollment.id == enrollment_id)
+    if request.status and transaction.update_row(enrollment, {"status": request.status}):
+        record_status_events(transaction, [enrollment_id], request.status)
     query = EnrollmentQuery(
         student_id=enrollment.student_id, internship_id=enrollment.internship_id
     )

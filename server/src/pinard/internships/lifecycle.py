@@ -3,11 +3,11 @@
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select, update
+from sqlalchemy import insert, select
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
-from pinard.enrollments.models import Enrollment
+from pinard.enrollments.service import replace_enrollment_status
 from pinard.errors import ConflictError
 from pinard.goals.models import Goal
 from pinard.internships.models import Internship
@@ -107,14 +107,9 @@ def close_internship(
     late_upload_until = request.late_upload_until or internship.late_upload_until
     validate_dates(internship.start_date, end_date, late_upload_until)
     transaction.update_row(
-        internship, {"end_date": end_date, "late_upload_until": late_upload_until}
+        internship,
+        {"end_date": end_date, "late_upload_until": late_upload_until, "is_closed": True},
     )
-    completed_ids = transaction.session.scalars(
-        update(Enrollment)
-        .where(Enrollment.internship_id == internship_id, Enrollment.status == "active")
-        .values(status="completed")
-        .returning(Enrollment.id)
-    ).all()
-    record_events(transaction, "enrollment", completed_ids, "completed")
+    replace_enrollment_status(transaction, internship_id, "active", "completed")
     record_events(transaction, "internship", [internship_id], "closed")
     return InternshipResponse.model_validate(internship)

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pinard.models import DepartmentRow, build_department_reference
@@ -25,4 +25,5 @@ class Internship(DepartmentRow):
     start_date: Mapped[date]
     end_date: Mapped[date]
     late_upload_until: Mapped[date]
+    is_closed: Mapped[bool] = mapped_column(server_default=false())
     active: Mapped[bool] = mapped_column(default=True)

@@ -38,4 +38,5 @@ class InternshipResponse(ResponseModel):
     start_date: date
     end_date: date
     late_upload_until: date
+    is_closed: bool
     active: bool

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from pinard.audit.recording import insert_audited_row, update_audited_row
+from pinard.audit.recording import insert_audited_row, record_events, update_audited_row
 from pinard.database import Transaction
+from pinard.enrollments.service import replace_enrollment_status
 from pinard.errors import InvalidInputError
 from pinard.internships.models import Internship
 from pinard.internships.schemas import InternshipCreate, InternshipResponse, InternshipUpdate
@@ -45,10 +46,19 @@ def create_internship(transaction: Transaction, request: InternshipCreate) -> In
     return InternshipResponse.model_validate(internship)
 
 
+def reopen_internship(transaction: Transaction, internship: Internship) -> None:
+    transaction.update_row(internship, {"is_closed": False})
+    replace_enrollment_status(transaction, internship.id, "completed", "active")
+    record_events(transaction, "internship", [internship.id], "reopened")
+
+
 def update_internship(
     transaction: Transaction, internship_id: UUID, request: InternshipUpdate
 ) -> InternshipResponse:
-    """Apply `request`. Moving `end_date` alone keeps the length of the grace period."""
+    """Apply `request`. Moving `end_date` alone keeps the length of the grace period.
+
+    An `end_date` after today reopens a closed internship.
+    """
     internship = transaction.get_row(Internship, internship_id, lock=True)
     end_date = request.end_date or internship.end_date
     grace_period = internship.late_upload_until - internship.end_date
@@ -59,4 +69,6 @@ def update_internship(
         "code_key": fold_code(request.code or internship.code),
     }
     update_audited_row(transaction, "internship", internship, changes)
+    if internship.is_closed and end_date > transaction.today:
+        reopen_internship(transaction, internship)
     return InternshipResponse.model_validate(internship)

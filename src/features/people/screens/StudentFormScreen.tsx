@@ -12,6 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Card } from '@/components/ui/Card';
 import { joinDetails } from '@/domain/text';
+import { isInternshipOpen } from '@/features/setup/phases';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -42,8 +43,8 @@ function StudentForm({ student, internships, internshipId }: StudentFormProps): 
   const staff = useActiveStaff();
   const enrollment = useRowEnrollment();
   const today = useFormatter().getToday();
-  const candidates = internships.filter(({ id, end_date }) =>
-    internshipId ? id === internshipId : end_date >= today,
+  const candidates = internships.filter((candidate) =>
+    internshipId ? candidate.id === internshipId : isInternshipOpen(candidate, today),
   );
   const internship = candidates.length === 1 ? candidates[0] : undefined;
   const form = useForm({

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Internship } from '@/api/types';
 import { Pill } from '@/components/ui/Pill';
-import { useFormatter } from '@/hooks/useFormatter';
+
+import type { InternshipPhase } from '../phases';
 
 const APPEARANCE_BY_PHASE = {
   running: { tone: 'success', icon: 'play' },
@@ -12,23 +12,11 @@ const APPEARANCE_BY_PHASE = {
   deactivated: { tone: 'neutral', icon: 'pause' },
 } as const;
 
-export type InternshipPhase = keyof typeof APPEARANCE_BY_PHASE;
-
-export const INTERNSHIP_PHASES = Object.keys(APPEARANCE_BY_PHASE) as InternshipPhase[];
-
-export function getInternshipPhase(internship: Internship, today: string): InternshipPhase {
-  if (!internship.active) return 'deactivated';
-  if (today > internship.end_date) return 'ended';
-  return today < internship.start_date ? 'upcoming' : 'running';
-}
-
-export function InternshipPhasePill({ internship }: { internship: Internship }): ReactElement {
+export function InternshipPhasePill({ phase }: { phase: InternshipPhase }): ReactElement {
   const { t } = useTranslation();
-  const phase = getInternshipPhase(internship, useFormatter().getToday());
   return <Pill label={t(`setup.phases.${phase}`)} {...APPEARANCE_BY_PHASE[phase]} />;
 }
 
 export function DeactivatedPill(): ReactElement {
-  const { t } = useTranslation();
-  return <Pill label={t('setup.phases.deactivated')} {...APPEARANCE_BY_PHASE.deactivated} />;
+  return <InternshipPhasePill phase="deactivated" />;
 }

@@ -129,6 +129,9 @@ function InternshipForm(props: InternshipFormProps): ReactElement {
             control={control}
             name="end_date"
             label={t('setup.internship.end')}
+            hint={
+              mode === 'edit' && internship?.is_closed ? t('setup.close.reopenHint') : undefined
+            }
           />
         </FieldRow>
         <ControlledDateField

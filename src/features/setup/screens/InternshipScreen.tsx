@@ -17,6 +17,7 @@ import { GoalSection, TemplateSection } from '../components/InternshipContents';
 import { InternshipPhasePill } from '../components/InternshipPhasePill';
 import { StudentSection } from '../components/StudentSection';
 import { useInternshipSetup } from '../hooks/useSetup';
+import { getInternshipPhase } from '../phases';
 
 export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'>): ReactElement {
   const { internshipId } = route.params;
@@ -39,7 +40,7 @@ export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'
       <QueryBoundary query={query}>
         {(setup) => {
           const { internship, activeEnrollmentCount } = setup;
-          const hasStarted = formatter.getToday() >= internship.start_date;
+          const today = formatter.getToday();
           return (
             <ScrollBody onRefresh={query.refetch}>
               <RowCard>
@@ -48,7 +49,7 @@ export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'
                   subtitle={t('setup.internship.lateUploads', {
                     date: formatter.formatShortDate(internship.late_upload_until),
                   })}
-                  trailing={<InternshipPhasePill internship={internship} />}
+                  trailing={<InternshipPhasePill phase={getInternshipPhase(internship, today)} />}
                 />
               </RowCard>
               <TemplateSection setup={setup} />
@@ -62,7 +63,7 @@ export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'
                   shouldGrow
                   onPress={() => openForm('copy')}
                 />
-                {hasStarted && activeEnrollmentCount > 0 && (
+                {today >= internship.start_date && activeEnrollmentCount > 0 && (
                   <Button
                     variant="dangerOutline"
                     label={t('setup.close.action')}

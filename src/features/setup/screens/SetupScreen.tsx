@@ -16,12 +16,9 @@ import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
-import {
-  DeactivatedPill,
-  getInternshipPhase,
-  INTERNSHIP_PHASES,
-} from '../components/InternshipPhasePill';
+import { DeactivatedPill } from '../components/InternshipPhasePill';
 import { useSetupOverview, type SetupOverview } from '../hooks/useSetup';
+import { getInternshipPhase, INTERNSHIP_PHASES } from '../phases';
 
 const LIST_NAMES = ['internships', 'courses'] as const;
 

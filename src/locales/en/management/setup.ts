@@ -83,6 +83,7 @@ export const setup = {
     endsToday: 'Today becomes the last day of this internship.',
     deadlineHint: 'Forms started in time can be sent until this day.',
     done: 'Internship closed',
+    reopenHint: 'A day after today reopens the internship and its enrolments.',
   },
   goal: {
     add: 'Add a goal',

@@ -83,6 +83,7 @@ export const setup = {
     endsToday: 'Bu stajın son günü bugün olur.',
     deadlineHint: 'Zamanında başlanan formlar bu güne kadar gönderilebilir.',
     done: 'Staj kapatıldı',
+    reopenHint: 'İleri bir gün seçerseniz staj ve öğrenci kayıtları yeniden açılır.',
   },
   goal: {
     add: 'Hedef ekle',

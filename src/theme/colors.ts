@@ -66,7 +66,7 @@ export const lightPalette: Palette = {
   buttonGradient: ['#2563A8', '#1F4F86'],
   dangerGradient: ['#B91C1C', '#B91C1C'],
   onBrand: '#FFFFFF',
-  onBrandSecondary: '#E2EDFB',
+  onBrandSecondary: '#E8F1FC',
   onBrandFill: 'rgba(255, 255, 255, 0.14)',
   onBrandFaint: 'rgba(255, 255, 255, 0.07)',
   tones: {

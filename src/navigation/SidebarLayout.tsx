@@ -28,19 +28,12 @@ interface SidebarProps {
   dispatch: (action: NavigationAction) => void;
 }
 
-/** A screen that was opened by its URL has no visited tab below it. */
-function findTabByUrl(tabs: TabDefinition[], url = ''): string | undefined {
-  return (tabs.find(({ path }) => url.includes(`/${path}/`)) ?? tabs[0])?.name;
-}
-
 function Sidebar({ tabs, state, dispatch }: SidebarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { profile } = useSession();
   const [tabsRoute] = state.routes;
-  const activeName =
-    (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ??
-    findTabByUrl(tabs, state.routes.at(-1)?.path);
+  const activeName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? tabs[0]?.name;
   return (
     <BrandGradient name="sidebarGradient" style={styles.sidebar}>
       <Row style={styles.brand}>

@@ -5,6 +5,7 @@ import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react'
 
 import type { Role } from '@/api/types';
 import { BlankPage } from '@/components/feedback/FullPageMessage';
+import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { useSession } from '@/providers/sessionContext';
 import { useIsDarkTheme, usePalette } from '@/theme';
 
@@ -39,6 +40,7 @@ function RoleTabs(): ReactElement {
 export function RoleNavigation({ role }: { role: Role }): ReactElement {
   const palette = usePalette();
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  const animation = useIsMotionReduced() ? 'none' : 'default';
   const linking = useMemo(() => createLinking(role), [role]);
   return (
     <NavigationContainer
@@ -50,7 +52,7 @@ export function RoleNavigation({ role }: { role: Role }): ReactElement {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation }}
         screenLayout={renderScreenLayout}
         layout={({ state, navigation, children }) => (
           <SidebarLayout tabs={listTabs(role)} state={state} dispatch={navigation.dispatch}>

@@ -4,7 +4,7 @@ import { toApiError } from '@/api/ApiError';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 
 import { FailurePlaceholder } from './FailurePlaceholder';
-import { ListSkeleton } from './ListSkeleton';
+import { ListSkeleton } from './skeletons';
 
 export interface QueryState<Data> {
   data: Data | undefined;

@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playHaptic } from '@/platform/haptics';
-import { defineStyles, radii, spacing } from '@/theme';
+import { KeyboardFooter } from '@/platform/keyboard';
+import { defineStyles, radii, sizes, spacing, useIsWideLayout } from '@/theme';
 
 import { Banner } from './Banner';
 
@@ -14,6 +15,8 @@ type ShowSnackbar = (text: string, outcome?: Outcome) => void;
 const DURATION_MS_BY_OUTCOME = { success: 3_000, error: 7_000 };
 
 const SnackbarContext = createContext<ShowSnackbar>(() => undefined);
+/** Receives the distance from the top of the window to the lowest point that a snackbar may cover. */
+const SnackbarBoundaryContext = createContext<(boundaryY: number) => void>(() => undefined);
 
 /** Reports an outcome by haptic and screen reader only. */
 export function announceOutcome(text: string, outcome: Outcome): void {
@@ -26,9 +29,33 @@ export function useSnackbar(): ShowSnackbar {
   return use(SnackbarContext);
 }
 
+/**
+ * The part of a screen between its header and its footer or tabs. While the screen is focused,
+ * snackbars lie `bottomClearance` above its lower edge. Its parent must start at the window's top.
+ */
+export function SnackbarArea(props: PropsWithChildren<{ bottomClearance: number }>): ReactElement {
+  const { bottomClearance, children } = props;
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const setBoundaryY = use(SnackbarBoundaryContext);
+  const [bottomY, setBottomY] = useState(0);
+  useEffect(() => {
+    if (isFocused && bottomY > 0) setBoundaryY(bottomY - bottomClearance);
+  }, [isFocused, bottomY, bottomClearance, setBoundaryY]);
+  return (
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const [boundaryY, setBoundaryY] = useState<number | null>(null);
   const [message, setMessage] = useState<{ text: string; outcome: Outcome } | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>((text, outcome = 'success') => {
     announceOutcome(text, outcome);
@@ -43,16 +70,20 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <SnackbarBoundaryContext value={setBoundaryY}>{children}</SnackbarBoundaryContext>
       {message && (
-        <View style={[styles.overlay, { top: insets.top + spacing.md }]}>
-          <View style={styles.snackbar}>
-            <Banner
-              tone={message.outcome === 'success' ? 'success' : 'danger'}
-              icon={message.outcome === 'success' ? 'checkmark-circle' : 'alert-circle'}
-              title={message.text}
-            />
-          </View>
+        <View
+          style={[styles.overlay, isWide && styles.wideOverlay, { height: boundaryY ?? '100%' }]}
+        >
+          <KeyboardFooter>
+            <View style={styles.snackbar}>
+              <Banner
+                tone={message.outcome === 'success' ? 'success' : 'danger'}
+                icon={message.outcome === 'success' ? 'checkmark-circle' : 'alert-circle'}
+                title={message.text}
+              />
+            </View>
+          </KeyboardFooter>
         </View>
       )}
     </SnackbarContext>
@@ -60,17 +91,17 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 }
 
 const useStyles = defineStyles((palette) => ({
+  area: { flex: 1 },
   overlay: {
     position: 'absolute',
+    top: 0,
     left: spacing.lg,
     right: spacing.lg,
-    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.md,
     pointerEvents: 'none',
   },
-  snackbar: {
-    width: '100%',
-    maxWidth: 420,
-    borderRadius: radii.input,
-    boxShadow: `0 6px 24px ${palette.floatingShadow}`,
-  },
+  // Beside the sidebar, and so clear of the decision buttons of a review pane.
+  wideOverlay: { left: sizes.sidebar + spacing.md + spacing.lg, maxWidth: 360 },
+  snackbar: { borderRadius: radii.input, boxShadow: `0 6px 24px ${palette.floatingShadow}` },
 }));

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { SnackbarArea } from '@/components/feedback/Snackbar';
 import { Button } from '@/components/ui/Button';
 import { KeyboardFooter } from '@/platform/keyboard';
 import { defineStyles, radii, sizes, spacing, useIsWideLayout } from '@/theme';
@@ -15,7 +16,7 @@ import { PhoneHeader, WideHeader, type HeaderAction } from './ScreenHeader';
 const FLOATING_BUTTON_CLEARANCE = 72;
 const MIN_HEIGHT_FOR_HEADER_HERO = 700;
 
-interface ScreenProps extends PropsWithChildren {
+interface ScreenFrameProps extends PropsWithChildren {
   title: string;
   subtitle?: string | null;
   /** A summary on the brand colour: in the header, or at the top of a `ScrollBody`. */
@@ -31,7 +32,7 @@ interface ScreenProps extends PropsWithChildren {
 }
 
 /** The frame of every signed-in screen. Its child is a `ScrollBody` or a `RecordList`. */
-export function Screen(props: ScreenProps): ReactElement {
+export function Screen(props: ScreenFrameProps): ReactElement {
   const { title, subtitle, hero, primaryAction, actions = [], footer, isFullWidth } = props;
   const styles = useStyles();
   const navigation = useNavigation();
@@ -66,7 +67,7 @@ export function Screen(props: ScreenProps): ReactElement {
           <PhoneHeader {...headerProps} hero={isHeroInHeader && hero} />
         )}
         <ConnectionBanner />
-        <View style={styles.column}>
+        <SnackbarArea bottomClearance={bottomClearance}>
           <ScreenContext value={context}>{props.children}</ScreenContext>
           {floatingAction && (
             <Button
@@ -74,7 +75,7 @@ export function Screen(props: ScreenProps): ReactElement {
               style={[styles.floatingButton, { bottom: spacing.lg + (footer ? 0 : bottomInset) }]}
             />
           )}
-        </View>
+        </SnackbarArea>
         {footer ? (
           <KeyboardFooter>
             <View

@@ -26,7 +26,7 @@ interface ScreenHeaderProps {
   hero?: ReactNode;
 }
 
-function BackButton({ isOnBrand }: { isOnBrand?: boolean }): ReactElement {
+function HeaderBackArrow({ isOnBrand }: { isOnBrand?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -48,7 +48,7 @@ export function PhoneHeader(props: ScreenHeaderProps): ReactElement {
   return (
     <HeaderBackground>
       <Row>
-        {!isTab && <BackButton isOnBrand />}
+        {!isTab && <HeaderBackArrow isOnBrand />}
         <Column gap="none" shouldFill>
           <Text variant={isTab ? 'title' : 'heading'} color="onBrand" role="heading">
             {title}
@@ -87,7 +87,7 @@ export function WideHeader({ title, subtitle, isTab, actions }: ScreenHeaderProp
   const insets = useSafeAreaInsets();
   return (
     <Row style={[styles.wideHeader, { marginTop: insets.top }]}>
-      {!isTab && <BackButton />}
+      {!isTab && <HeaderBackArrow />}
       <Column gap="none" shouldFill>
         <Text variant="title" role="heading">
           {title}

@@ -1,10 +1,11 @@
 import { Button as GluestackButton } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { defineStyles, radii, sizes, spacing, usePalette } from '@/theme';
+import { defineStyles, radii, sizes, spacing } from '@/theme';
 
 import { BrandGradient } from './BrandGradient';
+import { BusyIndicator } from './BusyIndicator';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextColor } from './Text';
 
@@ -31,7 +32,6 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, isLoading, isDisabled, shouldGrow } = props;
   const styles = useStyles();
-  const palette = usePalette();
   const { color, gradient } = APPEARANCE_BY_VARIANT[variant];
   return (
     <GluestackButton
@@ -48,11 +48,7 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {gradient && <BrandGradient name={gradient} style={styles.gradient} />}
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={palette[color]} />
-      ) : (
-        icon && <Icon name={icon} color={color} />
-      )}
+      {isLoading ? <BusyIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
       <Text variant="strong" color={color} align="center">
         {label}
       </Text>

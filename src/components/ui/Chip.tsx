@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { defineStyles, radii, sizes, spacing } from '@/theme';
+import { defineStyles, radii, sizes, spacing, useIsWideLayout } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -41,10 +41,11 @@ export function Chip(props: ChipProps): ReactElement {
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of a phone screen. */
+/** One line of chips that scrolls sideways, out to the edges of a phone. A wide screen wraps them. */
 export function ChipBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const { scrollProps, reportLayout } = useChipScroll();
+  if (useIsWideLayout()) return <ChipGroup>{children}</ChipGroup>;
   return (
     <ScrollView
       {...scrollProps}

@@ -1,6 +1,8 @@
 import { createConfig, StyledProvider } from '@gluestack-style/react';
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { ReducedMotionProvider } from './reducedMotion';
+
 // Colours and sizes come from `@/theme`; gluestack supplies interaction states and semantics.
 const config = createConfig({
   aliases: {},
@@ -11,5 +13,9 @@ const config = createConfig({
 });
 
 export function UiProvider({ children }: PropsWithChildren): ReactElement {
-  return <StyledProvider config={config}>{children}</StyledProvider>;
+  return (
+    <StyledProvider config={config}>
+      <ReducedMotionProvider>{children}</ReducedMotionProvider>
+    </StyledProvider>
+  );
 }

@@ -5,19 +5,35 @@ import { ApiError, toApiError } from '@/api/ApiError';
 import { approveSubmissions, reviewSubmission } from '@/api/submissions';
 import type { SubmissionSummary } from '@/api/types';
 
+import { KeyedStorage } from './KeyedStorage';
+
+/** What a decision keeps of its submission. It is stored on the device, so it has no answers. */
+export type DecisionTarget = Pick<
+  SubmissionSummary,
+  'id' | 'revision' | 'reviewed_at' | 'student_name' | 'title'
+>;
+
 export interface Decision {
   /** The submission as the reviewer saw it. */
-  submission: SubmissionSummary;
+  submission: DecisionTarget;
   /** Null for an approval. */
   rejectionReason: string | null;
-  /** Null while the request is in flight, and after it has succeeded. */
+  isSending: boolean;
+  /** Null while `isSending`, and after success. */
   error: ApiError | null;
 }
 
 export type DecisionById = ReadonlyMap<string, Decision>;
 
+interface StoredDecision extends Pick<Decision, 'submission' | 'rejectionReason'> {
+  error: Pick<ApiError, 'code' | 'status'>;
+}
+
+/** The error of a decision whose request was in flight when the app closed. */
+const INTERRUPTION = { code: 'decision_interrupted', status: null };
+
 /** Whether `submission` is a cached copy from before a decision that has not failed. */
-export function isDecided(decisions: DecisionById, submission: SubmissionSummary): boolean {
+export function isDecided(decisions: DecisionById, submission: DecisionTarget): boolean {
   const decision = decisions.get(submission.id);
   return (
     decision?.error === null &&
@@ -27,20 +43,44 @@ export function isDecided(decisions: DecisionById, submission: SubmissionSummary
   );
 }
 
-/** The latest decision on each submission. Screens treat it as made before the server answers. */
+/**
+ * The latest decision on each submission. Screens treat it as made before the server answers, so it
+ * stays on the device, as a typed reason does, until the server confirms it or the user discards it.
+ */
 export class DecisionLog {
-  readonly state = createStore<DecisionById>(() => new Map());
+  readonly decisions = createStore<DecisionById>(() => new Map());
+  readonly reasonDrafts = createStore<ReadonlyMap<string, string>>(() => new Map());
+  private readonly decisionStorage: KeyedStorage<StoredDecision>;
+  private readonly reasonStorage: KeyedStorage<string>;
 
-  constructor(private readonly api: Api) {}
+  constructor(
+    private readonly api: Api,
+    userId: string,
+  ) {
+    this.decisionStorage = new KeyedStorage(`pinard.decision.${userId}.`);
+    this.reasonStorage = new KeyedStorage(`pinard.reasonDraft.${userId}.`);
+  }
+
+  /** Loads what an earlier start of the app left unconfirmed. Nothing is sent again by itself. */
+  async restore(): Promise<void> {
+    const drafts = await this.reasonStorage.readEntries();
+    this.reasonDrafts.setState((current) => new Map([...drafts, ...current]), true);
+    const failures = (await this.decisionStorage.readEntries()).map(
+      ([id, { error, ...decision }]) =>
+        [
+          id,
+          { ...decision, isSending: false, error: new ApiError(error.code, error.status) },
+        ] as const,
+    );
+    this.decisions.setState((current) => new Map([...failures, ...current]), true);
+  }
 
   /** Resolves to the outcome for each submission, and never rejects. */
-  async send(
-    submissions: SubmissionSummary[],
-    rejectionReason: string | null,
-  ): Promise<Decision[]> {
-    const decisions = submissions.map((submission) => ({
-      submission,
+  async send(submissions: DecisionTarget[], rejectionReason: string | null): Promise<Decision[]> {
+    const decisions = submissions.map(({ id, revision, reviewed_at, student_name, title }) => ({
+      submission: { id, revision, reviewed_at, student_name, title },
       rejectionReason,
+      isSending: true,
       error: null,
     }));
     this.record(decisions);
@@ -49,18 +89,26 @@ export class DecisionLog {
     );
     const outcomes = decisions.map((decision, index) => ({
       ...decision,
+      isSending: false,
       error: errors[index] ?? null,
     }));
     this.record(outcomes);
     return outcomes;
   }
 
-  dismissFailures(): void {
-    this.state.setState((state) => new Map([...state].filter(([, { error }]) => !error)), true);
+  saveReasonDraft(submissionId: string, reason: string): void {
+    this.reasonDrafts.setState((drafts) => new Map(drafts).set(submissionId, reason), true);
+    this.reasonStorage.writeEntry(submissionId, reason || null);
+  }
+
+  discardFailures(): void {
+    const entries = [...this.decisions.getState()];
+    for (const [id, { error }] of entries) if (error) this.deleteStoredData(id);
+    this.decisions.setState(new Map(entries.filter(([, { error }]) => !error)), true);
   }
 
   private async request(
-    submissions: SubmissionSummary[],
+    submissions: DecisionTarget[],
     reason: string | null,
   ): Promise<(ApiError | null)[]> {
     if (reason === null) {
@@ -80,7 +128,21 @@ export class DecisionLog {
   }
 
   private record(decisions: Decision[]): void {
+    for (const { submission, rejectionReason, isSending, error } of decisions) {
+      if (isSending || error) {
+        const { code, status } = error ?? INTERRUPTION;
+        const stored = { submission, rejectionReason, error: { code, status } };
+        this.decisionStorage.writeEntry(submission.id, stored);
+      } else {
+        this.deleteStoredData(submission.id);
+      }
+    }
     const entries = decisions.map((decision) => [decision.submission.id, decision] as const);
-    this.state.setState((state) => new Map([...state, ...entries]), true);
+    this.decisions.setState((current) => new Map([...current, ...entries]), true);
+  }
+
+  private deleteStoredData(submissionId: string): void {
+    this.decisionStorage.writeEntry(submissionId, null);
+    this.saveReasonDraft(submissionId, '');
   }
 }

@@ -18,5 +18,6 @@ export const errors = {
   upload_period_ended:
     'This internship no longer accepts forms. Your department can extend the deadline.',
   revision_conflict: 'This form has changed. Check it again before you go on.',
+  decision_interrupted: 'Pinard was closed before the server confirmed this. It is safe to retry.',
   already_reviewed: 'This form has already been reviewed.',
 };

@@ -54,11 +54,12 @@ export const review = {
     confirm_other: 'Approve {{count}} forms?',
     confirmMessage: 'Only the head of department can withdraw an approval.',
   },
+  saving: 'Saving your decisions…',
   failures: {
     title_one: '{{count}} decision was not saved',
     title_other: '{{count}} decisions were not saved',
     details: 'Details',
-    dismiss: 'Dismiss',
+    discard: 'Discard',
     approval: 'Your approval',
     rejection: 'Your rejection: “{{reason}}”',
   },

@@ -17,5 +17,6 @@ export const errors = {
   enrollment_withdrawn: 'Bu stajdaki kaydınız sonlandırılmış. Bölümünüzle iletişime geçin.',
   upload_period_ended: 'Bu staj artık form kabul etmiyor. Bölümünüz süreyi uzatabilir.',
   revision_conflict: 'Bu form değişmiş. Devam etmeden önce yeniden kontrol edin.',
+  decision_interrupted: 'Sunucu yanıt vermeden Pinard kapatıldı. Güvenle yeniden deneyebilirsiniz.',
   already_reviewed: 'Bu form zaten değerlendirilmiş.',
 };

@@ -54,11 +54,12 @@ export const review = {
     confirm_other: '{{count}} form onaylansın mı?',
     confirmMessage: 'Onayı yalnızca bölüm başkanı geri alabilir.',
   },
+  saving: 'Kararlarınız kaydediliyor…',
   failures: {
     title_one: '{{count}} karar kaydedilemedi',
     title_other: '{{count}} karar kaydedilemedi',
     details: 'Ayrıntılar',
-    dismiss: 'Yok say',
+    discard: 'Kararları sil',
     approval: 'Onayınız',
     rejection: 'Ret gerekçeniz: “{{reason}}”',
   },

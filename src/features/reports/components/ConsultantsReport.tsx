@@ -7,7 +7,7 @@ import type { TableColumn } from '@/components/composite/TableRow';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
-import { WaitingTimePill } from '@/features/review/components/QueueRow';
+import { WaitingTimePill } from '@/features/review/components/WaitingTimePill';
 
 import { useFigureText } from '../hooks/useFigureText';
 import { useReport, type ReportRow } from '../hooks/useReports';

@@ -5,18 +5,16 @@ import type { SubmissionDetail } from '@/api/types';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/Stack';
-import { getFirstName } from '@/domain/text';
 import { useKeyboardShortcuts } from '@/platform/useKeyboardShortcuts';
 import { useServices } from '@/providers/servicesContext';
 import { useIsWideLayout } from '@/theme';
 
 import { isDecided } from '../DecisionLog';
 import { useDecisions } from '../hooks/useDecisions';
-import { ReasonSheet } from './ReasonSheet';
+import { RejectionSheet } from './RejectionSheet';
 
 /** An approval this soon after a form replaced another is the second tap of a double tap. */
 const MIN_VIEW_TIME_MS = 500;
-const REASON_NAMES = ['missing', 'value', 'date', 'duplicate', 'unconfirmed'] as const;
 
 interface DecisionBarProps {
   submission: SubmissionDetail;
@@ -32,7 +30,7 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const isWide = useIsWideLayout();
-  // On a narrow screen, a snackbar would cover the title and position of the next submission.
+  // On a narrow screen, "Form approved" would lie over the next submission, and seem to describe it.
   const { decisions, decide } = useDecisions({ isSuccessShown: isWide || !hasNext });
   const [isRejecting, setIsRejecting] = useState(false);
   const [seen, setSeen] = useState(() => ({
@@ -86,21 +84,13 @@ export function DecisionBar(props: DecisionBarProps): ReactElement {
           }}
         />
       )}
-      <ReasonSheet
-        title={t('review.reject.title')}
-        subtitle={t('review.reject.subtitle', { name: getFirstName(submission.student_name) })}
-        confirmLabel={t('review.reject.confirm')}
-        suggestions={REASON_NAMES.map((name) => ({
-          label: t(`review.reasons.${name}.label`),
-          sentence: t(`review.reasons.${name}.sentence`),
-        }))}
-        initialReason={
-          decisions.get(submission.id)?.error && decisions.get(submission.id)?.rejectionReason
-        }
-        isOpen={isRejecting && isSeen}
-        onClose={() => setIsRejecting(false)}
-        onConfirm={reject}
-      />
+      {isRejecting && isSeen && (
+        <RejectionSheet
+          submission={submission}
+          onClose={() => setIsRejecting(false)}
+          onConfirm={reject}
+        />
+      )}
     </>
   );
 }

@@ -17,11 +17,11 @@ function describeSubmission({ submission }: Decision): string {
   return joinDetails(submission.student_name, submission.title);
 }
 
-/** The decisions that the server has not stored. They stay until retried or dismissed. */
+/** The decisions that the server has not stored. They stay until retried or discarded. */
 export function FailedDecisions(): ReactElement | null {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
-  const { decisions, decide, dismissFailures } = useDecisions();
+  const { decisions, decide, discardFailures } = useDecisions();
   const [isOpen, setIsOpen] = useState(false);
   const failures = [...decisions.values()].filter(({ error }) => error);
   const retriable = failures.filter(({ error }) => !error?.isRefusal).slice(0, MAX_SELECTION_SIZE);
@@ -52,12 +52,12 @@ export function FailedDecisions(): ReactElement | null {
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ButtonRow>
           <Button
-            variant="outline"
-            label={t('review.failures.dismiss')}
+            variant="dangerOutline"
+            label={t('review.failures.discard')}
             shouldGrow
             onPress={() => {
               setIsOpen(false);
-              dismissFailures();
+              discardFailures();
             }}
           />
           {retriable.length > 0 && <Button shouldGrow label={t('common.retry')} onPress={retry} />}
@@ -65,7 +65,7 @@ export function FailedDecisions(): ReactElement | null {
         {failures.map((failure) => (
           <Column key={failure.submission.id} gap="none">
             <Text variant="strong">{describeSubmission(failure)}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" selectable>
               {failure.rejectionReason
                 ? t('review.failures.rejection', { reason: failure.rejectionReason })
                 : t('review.failures.approval')}

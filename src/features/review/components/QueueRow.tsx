@@ -5,23 +5,10 @@ import type { SubmissionSummary } from '@/api/types';
 import { ListRow } from '@/components/composite/ListRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
-import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
-import { useFormatter } from '@/hooks/useFormatter';
 
-import { OVERDUE_DAY_COUNT } from '../queue';
-
-export function WaitingTimePill({ submittedAt }: { submittedAt: string }): ReactElement {
-  const { t } = useTranslation();
-  const count = useFormatter().countDaysSince(submittedAt);
-  return (
-    <Pill
-      tone={count > OVERDUE_DAY_COUNT ? 'danger' : 'neutral'}
-      label={count === 0 ? t('common.today') : t('common.days', { count })}
-    />
-  );
-}
+import { WaitingTimePill } from './WaitingTimePill';
 
 interface QueueRowProps {
   submission: SubmissionSummary;

@@ -16,30 +16,29 @@ interface ReasonSheetProps {
   confirmLabel: string;
   /** Each chip appends its sentence to the reason. */
   suggestions?: { label: string; sentence: string }[];
-  initialReason?: string | null;
+  reason: string;
   error?: string | null;
-  isOpen: boolean;
   isSending?: boolean;
+  onChangeReason: (reason: string) => void;
   onConfirm: (reason: string) => void;
   onClose: () => void;
 }
 
-/** Stays mounted while it is closed, so that a typed reason survives Back. */
+/** Open while it is mounted. */
 export function ReasonSheet(props: ReasonSheetProps): ReactElement {
-  const { title, subtitle, suggestions, isOpen, onConfirm, onClose } = props;
+  const { title, subtitle, suggestions, reason, onChangeReason, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const [reason, setReason] = useState(props.initialReason ?? '');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isTooShort = [...reason.trim()].length < MIN_REASON_LENGTH;
 
   function toggleSentence(sentence: string): void {
     const text = reason.includes(sentence) ? reason.replace(sentence, '') : `${reason} ${sentence}`;
-    setReason(text.replace(/ +/g, ' ').trim().slice(0, MAX_REASON_LENGTH));
+    onChangeReason(text.replace(/ +/g, ' ').trim().slice(0, MAX_REASON_LENGTH));
   }
 
   return (
-    <Sheet {...{ title, subtitle, isOpen, onClose }}>
+    <Sheet isOpen {...{ title, subtitle, onClose }}>
       {suggestions && (
         <ChipGroup>
           {suggestions.map(({ label, sentence }) => (
@@ -59,7 +58,7 @@ export function ReasonSheet(props: ReasonSheetProps): ReactElement {
         autoFocus={isWide}
         maxLength={MAX_REASON_LENGTH}
         value={reason}
-        onChangeText={setReason}
+        onChangeText={onChangeReason}
         hint={`${reason.length} / ${MAX_REASON_LENGTH}`}
         error={wasSubmitted && isTooShort ? t('review.reject.tooShort') : props.error}
       />

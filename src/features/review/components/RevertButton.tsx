@@ -11,6 +11,7 @@ export function RevertButton({ submissionId }: { submissionId: string }): ReactE
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const [isOpen, setIsOpen] = useState(false);
+  const [reason, setReason] = useState('');
   const { mutate, isPending, error } = useRevertMutation(submissionId);
   const close = (): void => setIsOpen(false);
   return (
@@ -21,16 +22,19 @@ export function RevertButton({ submissionId }: { submissionId: string }): ReactE
         label={t('review.revert.open')}
         onPress={() => setIsOpen(true)}
       />
-      <ReasonSheet
-        title={t('review.revert.title')}
-        subtitle={t('review.revert.subtitle')}
-        confirmLabel={t('review.revert.confirm')}
-        error={error && describeError(error)}
-        isOpen={isOpen}
-        isSending={isPending}
-        onClose={close}
-        onConfirm={(reason) => mutate(reason, { onSuccess: close })}
-      />
+      {isOpen && (
+        <ReasonSheet
+          title={t('review.revert.title')}
+          subtitle={t('review.revert.subtitle')}
+          confirmLabel={t('review.revert.confirm')}
+          error={error && describeError(error)}
+          reason={reason}
+          onChangeReason={setReason}
+          isSending={isPending}
+          onClose={close}
+          onConfirm={(text) => mutate(text, { onSuccess: close })}
+        />
+      )}
     </>
   );
 }

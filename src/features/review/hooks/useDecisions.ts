@@ -3,21 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Api } from '@/api/Api';
-import type { SubmissionSummary } from '@/api/types';
 import { announceOutcome, useSnackbar } from '@/components/feedback/Snackbar';
-import { useSession } from '@/providers/sessionContext';
 
-import { DecisionLog, isDecided, type DecisionById } from '../DecisionLog';
-
-// A log outlives the screen that made its decisions, and ends with the session's `Api`.
-const logByApi = new WeakMap<Api, DecisionLog>();
-
-function getDecisionLog(api: Api): DecisionLog {
-  const log = logByApi.get(api) ?? new DecisionLog(api);
-  logByApi.set(api, log);
-  return log;
-}
+import { isDecided, type DecisionById, type DecisionTarget } from '../DecisionLog';
+import { useDecisionLog } from './useDecisionLog';
 
 function skipSubscription(): () => void {
   return () => undefined;
@@ -26,19 +15,19 @@ function skipSubscription(): () => void {
 interface Decisions {
   decisions: DecisionById;
   /** Approves, or rejects with a reason. Returns false if every submission is already decided. */
-  decide: (submissions: SubmissionSummary[], rejectionReason: string | null) => boolean;
-  dismissFailures: () => void;
+  decide: (submissions: DecisionTarget[], rejectionReason: string | null) => boolean;
+  discardFailures: () => void;
 }
 
 export function useDecisions({ isSuccessShown = true } = {}): Decisions {
   const { t } = useTranslation();
-  const log = getDecisionLog(useSession().api);
+  const log = useDecisionLog();
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
   // Rendering the hidden queue would delay the next form. It catches up when it is focused.
-  const subscribe = useIsFocused() ? log.state.subscribe : skipSubscription;
+  const subscribe = useIsFocused() ? log.decisions.subscribe : skipSubscription;
 
-  async function send(submissions: SubmissionSummary[], reason: string | null): Promise<void> {
+  async function send(submissions: DecisionTarget[], reason: string | null): Promise<void> {
     const outcomes = await log.send(submissions, reason);
     const failureCount = outcomes.filter(({ error }) => error).length;
     const count = outcomes.length - failureCount;
@@ -54,12 +43,12 @@ export function useDecisions({ isSuccessShown = true } = {}): Decisions {
   }
 
   return {
-    decisions: useSyncExternalStore(subscribe, log.state.getState),
+    decisions: useSyncExternalStore(subscribe, log.decisions.getState),
     decide(submissions, rejectionReason) {
-      const undecided = submissions.filter((item) => !isDecided(log.state.getState(), item));
+      const undecided = submissions.filter((item) => !isDecided(log.decisions.getState(), item));
       if (undecided.length > 0) void send(undecided, rejectionReason);
       return undecided.length > 0;
     },
-    dismissFailures: () => log.dismissFailures(),
+    discardFailures: () => log.discardFailures(),
   };
 }

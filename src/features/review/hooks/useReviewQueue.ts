@@ -18,6 +18,8 @@ export interface ReviewQueue {
   /** Includes the submissions that are not loaded yet. */
   totalCount: number;
   summary: Schemas['QueueSummary'] | undefined;
+  /** Whether a decision is waiting for the server's answer. */
+  isSending: boolean;
 }
 
 export function useReviewQueue(filters: QueueFilters): ReviewQueue {
@@ -35,7 +37,8 @@ export function useReviewQueue(filters: QueueFilters): ReviewQueue {
   const items = loaded.filter((submission) => !isDecided(decisions, submission));
   const storedCount = (query.hasMore && summary?.[`${filter ?? 'pending'}_count`]) || 0;
   const totalCount = items.length + Math.max(0, storedCount - loaded.length);
-  return { query, items, totalCount, summary };
+  const isSending = [...decisions.values()].some((decision) => decision.isSending);
+  return { query, items, totalCount, summary, isSending };
 }
 
 export interface QueueCursor {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { SubmissionSummary } from '@/api/types';
 import { RecordList } from '@/components/composite/RecordList';
+import { SectionHeading } from '@/components/composite/SectionHeading';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
@@ -25,10 +26,10 @@ import { useReviewQueue, type ReviewQueue } from '../hooks/useReviewQueue';
 import { useSelection } from '../hooks/useSelection';
 import type { QueueFilters } from '../queue';
 
-function useQueueSubtitle({ items: [oldest], totalCount }: ReviewQueue): string {
+function useQueueSubtitle({ items: [oldest], totalCount }: ReviewQueue): string | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  if (!oldest) return t('review.oldestFirst');
+  if (!oldest) return null;
   const count = formatter.countDaysSince(oldest.submitted_at);
   return joinDetails(
     t('review.waiting', { number: totalCount }),
@@ -76,6 +77,9 @@ export function ReviewQueueScreen(
 
   function renderPlaceholder(): ReactElement {
     if (!query.data || query.hasMore) return <QueryPlaceholder query={query} />;
+    if (queue.isSending) {
+      return <EmptyPlaceholder icon="cloud-upload-outline" title={t('review.saving')} />;
+    }
     if (isFiltered) return <NoMatchPlaceholder onClear={clearFilters} />;
     return (
       <EmptyPlaceholder
@@ -101,7 +105,9 @@ export function ReviewQueueScreen(
       ]}
       footer={
         selection.isActive &&
-        hasControls && <SelectionBar selection={selection} onApproved={() => openInPane(null)} />
+        items.length > 0 && (
+          <SelectionBar selection={selection} onApproved={() => openInPane(null)} />
+        )
       }
     >
       <Row shouldFill align="stretch" gap="none">
@@ -127,9 +133,18 @@ export function ReviewQueueScreen(
                 {hasControls && summary && (
                   <QuickFilters
                     summary={summary}
-                    selection={selection}
                     value={filters.filter}
                     onChange={(filter) => setFilters({ ...sheetFilters, filter })}
+                  />
+                )}
+                {items.length > 0 && (
+                  <SectionHeading
+                    title={t('review.oldestFirst')}
+                    action={
+                      selection.isActive
+                        ? { label: t('common.cancel'), onPress: selection.stop }
+                        : { label: t('review.selection.start'), onPress: selection.start }
+                    }
                   />
                 )}
               </Column>

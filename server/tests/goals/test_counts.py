@@ -6,10 +6,7 @@ from tests.support.department import BIRTH_VALUES
 RECOUNT = """
     SELECT enrollment_id, goal_ids, count(*) FILTER (WHERE status = 'approved'),
         count(*) FILTER (WHERE status = 'pending'), count(*) FILTER (WHERE status = 'rejected')
-    FROM (
-        SELECT enrollment_id, status, match_goal_ids(template_id, "values") AS goal_ids
-        FROM submissions
-    ) AS matched
+    FROM submissions, match_goal_ids(template_id, "values")
     GROUP BY 1, 2 ORDER BY 1, 2
 """
 STORED_COUNTS = """
@@ -56,9 +53,17 @@ def test_submission_deleted_by_an_operator_is_no_longer_counted(department, sql)
     assert department.student.list_items("/goals")[0]["pending_count"] == 0
 
 
-def test_new_template_does_not_wait_for_an_upload_in_progress(department, sql):
+def test_rule_change_does_not_block_uploads_to_another_template(department, sql):
+    other_template = department.head.post("/templates", department.build_template())
     with sql.transaction(), ThreadPoolExecutor(1) as executor:
-        sql.execute("LOCK TABLE submissions IN ROW EXCLUSIVE MODE")
         sql.execute("SET LOCAL idle_in_transaction_session_timeout = '30s'")
-        creation = executor.submit(department.head.post, "/templates", department.build_template())
-        assert creation.result(timeout=20)["version"] == 1
+        sql.execute("DELETE FROM goal_rules WHERE template_id = %s", [other_template["id"]])
+        executor.submit(department.submit).result(timeout=20)
+    assert department.student.list_items("/goals")[0]["pending_count"] == 1
+
+
+def test_rule_change_writes_no_submission(department, sql):
+    department.submit()
+    row_versions = sql.execute("SELECT xmin FROM submissions").fetchall()
+    department.update_template(goal_rules=[])
+    assert sql.execute("SELECT xmin FROM submissions").fetchall() == row_versions

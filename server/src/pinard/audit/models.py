@@ -15,6 +15,7 @@ class AuditEvent(DepartmentRow):
     __table_args__ = (
         build_department_reference("actor_id", "users"),
         Index(None, "department_id", "at", "id"),
+        Index(None, "actor_id", "at", "id"),
         Index(None, "entity_id"),
     )
 

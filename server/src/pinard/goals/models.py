@@ -32,7 +32,7 @@ class Goal(DepartmentRow):
     active: Mapped[bool] = mapped_column(default=True)
 
 
-# A view of `counting.sql`: one row per enrollment and active goal of its internship.
+# A view of `40_counting.sql`: one row per enrollment and active goal of its internship.
 goal_progress = table(
     "goal_progress",
     column("id", Uuid),

@@ -2,9 +2,19 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Text, Uuid, text
+from sqlalchemy import (
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    Text,
+    Uuid,
+    column,
+    func,
+    select,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from pinard.models import Base, DepartmentRow, build_department_reference, build_enum_check
 
@@ -42,15 +52,13 @@ class Submission(DepartmentRow):
 
     enrollment_id: Mapped[UUID]
     student_id: Mapped[UUID]
-    template_id: Mapped[UUID]
+    template_id: Mapped[UUID] = mapped_column()
     template_version: Mapped[int]
     revision: Mapped[int]
     status: Mapped[str] = mapped_column(server_default="pending")
-    values: Mapped[dict[str, Any]]
+    values: Mapped[dict[str, Any]] = mapped_column()
     # Keys whose answers a head has removed. No later revision can store them again.
     redacted_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
-    # The goals that `values` matches, maintained by the triggers of `counting.sql`.
-    goal_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     started_on: Mapped[date]
     is_late: Mapped[bool]
     submitted_at: Mapped[datetime]
@@ -58,6 +66,13 @@ class Submission(DepartmentRow):
     review_comment: Mapped[str | None]
     reviewed_at: Mapped[datetime | None]
     updated_at: Mapped[datetime]
+
+    goal_ids: Mapped[list[UUID]] = column_property(
+        select(column("goal_ids", ARRAY(Uuid)))
+        .select_from(func.match_goal_ids(template_id, values))
+        .scalar_subquery(),
+        deferred=True,
+    )
 
 
 class SubmissionRevision(Base):
@@ -75,14 +90,15 @@ class SubmissionRevision(Base):
 
 
 class SubmissionCount(Base):
-    """Submissions per enrollment and set of matched goals. Goal totals are sums over this table.
+    """Submissions per enrollment, template and set of matched goals. Totals are sums over it.
 
-    Only the triggers of `counting.sql` write it, in the transaction that changes a submission.
+    Only the triggers of `40_counting.sql` write it, in the transaction that changes a submission.
     """
 
     __tablename__ = "submission_counts"
 
     enrollment_id: Mapped[UUID] = mapped_column(primary_key=True)
+    template_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     goal_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), primary_key=True)
     department_id: Mapped[UUID]
     student_id: Mapped[UUID] = mapped_column(index=True)

@@ -26,8 +26,9 @@ COMPARE_COUNTS = text(
     FROM goals AS g
     LEFT JOIN proposed AS p ON p.goal_id = g.id
     JOIN submissions AS s ON s.template_id = :template_id AND s.status <> 'rejected',
+    match_goal_ids(s.template_id, s."values") AS matched,
     LATERAL (
-        SELECT g.id = ANY (s.goal_ids), coalesce(s."values" @> ANY (p.conditions), false)
+        SELECT g.id = ANY (matched.goal_ids), coalesce(s."values" @> ANY (p.conditions), false)
     ) AS matches (is_counted, will_count)
     WHERE g.id = ANY (CAST(:goal_ids AS uuid[]))
     GROUP BY g.id

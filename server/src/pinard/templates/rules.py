@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, insert, select
 
 from pinard.database import Transaction
 from pinard.errors import InvalidInputError
@@ -58,17 +58,18 @@ def require_condition_fields(
 def replace_rules(
     transaction: Transaction, template: Template, rules: Sequence[GoalRuleDefinition]
 ) -> None:
-    """Write only the difference, because each written rule recounts the template's submissions."""
+    """Write the difference in at most two statements, because each recounts the template."""
     session = transaction.session
-    stored_rules = session.scalars(select(GoalRule).where(GoalRule.template_id == template.id))
-    kept_rules = []
-    for row in stored_rules.all():
-        rule = GoalRuleDefinition(goal_id=row.goal_id, conditions=row.conditions)
-        if rule in rules:
-            kept_rules.append(rule)
-        else:
-            session.execute(delete(GoalRule).where(GoalRule.id == row.id))
-    for rule in rules:
-        if rule not in kept_rules:
-            transaction.insert_row(GoalRule, template_id=template.id, **rule.model_dump())
-            kept_rules.append(rule)
+    rule_by_id = {
+        row.id: GoalRuleDefinition(goal_id=row.goal_id, conditions=row.conditions)
+        for row in session.scalars(select(GoalRule).where(GoalRule.template_id == template.id))
+    }
+    if removed_ids := [rule_id for rule_id, rule in rule_by_id.items() if rule not in rules]:
+        session.execute(delete(GoalRule).where(GoalRule.id.in_(removed_ids)))
+    added_rows = [
+        {"department_id": template.department_id, "template_id": template.id, **rule.model_dump()}
+        for index, rule in enumerate(rules)
+        if rule not in rules[:index] and rule not in rule_by_id.values()
+    ]
+    if added_rows:
+        session.execute(insert(GoalRule).values(added_rows))

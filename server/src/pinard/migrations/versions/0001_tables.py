@@ -134,6 +134,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
     )
     op.create_index(
+        op.f("ix_audit_events_actor_id_at_id"),
+        "audit_events",
+        ["actor_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_audit_events_department_id_at_id"),
         "audit_events",
         ["department_id", "at", "id"],
@@ -418,7 +424,6 @@ def upgrade() -> None:
         sa.Column(
             "redacted_keys", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
         ),
-        sa.Column("goal_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
         sa.Column("started_on", sa.Date(), nullable=False),
         sa.Column("is_late", sa.Boolean(), nullable=False),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
@@ -555,14 +560,20 @@ def upgrade() -> None:
     op.create_table(
         "submission_counts",
         sa.Column("enrollment_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
         sa.Column("goal_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("department_id", sa.Uuid(), nullable=False),
         sa.Column("student_id", sa.Uuid(), nullable=False),
         sa.Column("approved_count", sa.Integer(), nullable=False),
         sa.Column("pending_count", sa.Integer(), nullable=False),
         sa.Column("rejected_count", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("enrollment_id", "goal_ids", name=op.f("pk_submission_counts")),
+        sa.PrimaryKeyConstraint(
+            "enrollment_id", "template_id", "goal_ids", name=op.f("pk_submission_counts")
+        ),
     )
     op.create_index(
         op.f("ix_submission_counts_student_id"), "submission_counts", ["student_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_submission_counts_template_id"), "submission_counts", ["template_id"], unique=False
     )

@@ -17,5 +17,8 @@ RETURN nullif(current_setting('pinard.today', true), '')::date;
 CREATE FUNCTION lock_key(key text) RETURNS void LANGUAGE sql
 RETURN pg_advisory_xact_lock(hashtextextended(key, 0));
 
+CREATE FUNCTION lock_key_shared(key text) RETURNS void LANGUAGE sql
+RETURN pg_advisory_xact_lock_shared(hashtextextended(key, 0));
+
 GRANT EXECUTE ON FUNCTION get_user_id, get_department_id, get_today, lock_key
     TO pinard_student, pinard_consultant, pinard_head;

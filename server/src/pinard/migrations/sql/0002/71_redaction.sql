@@ -34,7 +34,9 @@ BEGIN
     IF NOT FOUND THEN
         RAISE insufficient_privilege;
     END IF;
-    IF match_goal_ids(target.template_id, target."values" - field_key) <> target.goal_ids THEN
+    IF (SELECT * FROM match_goal_ids(target.template_id, target."values" - field_key))
+        <> (SELECT * FROM match_goal_ids(target.template_id, target."values"))
+    THEN
         RAISE check_violation USING CONSTRAINT = 'field_key';
     END IF;
 

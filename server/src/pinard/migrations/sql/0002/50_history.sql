@@ -33,7 +33,7 @@ EXECUTE FUNCTION archive_review();
 CREATE VIEW submissions_with_history WITH (security_invoker) AS
 SELECT s.id, s.enrollment_id, s.student_id, s.template_id, s.template_version, s.revision,
     s.status, s.started_on, s.is_late, s.submitted_at, s.reviewed_at, s.review_comment,
-    s."values", s.redacted_keys, s.goal_ids,
+    s."values", s.redacted_keys, matched.goal_ids,
     (
         SELECT json_agg(
             (SELECT entry FROM (SELECT action, at, revision, actor_id, actor_name, comment) AS entry)
@@ -57,6 +57,6 @@ SELECT s.id, s.enrollment_id, s.student_id, s.template_id, s.template_version, s
             WHERE submission_id = s.id
         ) AS events
     ) AS history
-FROM submissions AS s;
+FROM submissions AS s, match_goal_ids(s.template_id, s."values") AS matched;
 
 GRANT SELECT ON submissions_with_history TO pinard_student, pinard_consultant, pinard_head;

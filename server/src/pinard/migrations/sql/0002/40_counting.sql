@@ -1,52 +1,18 @@
 -- The one definition of what counts toward a goal.
 
-CREATE FUNCTION match_goal_ids(matched_template_id uuid, answers jsonb) RETURNS uuid[]
-LANGUAGE plpgsql STABLE AS $$
-BEGIN
-    RETURN ARRAY(
+-- Returns one row. As a table function it is inlined into the calling query; a scalar one is not.
+CREATE FUNCTION match_goal_ids(matched_template_id uuid, answers jsonb)
+RETURNS TABLE (goal_ids uuid[]) LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT ARRAY(
         SELECT DISTINCT goal_id FROM goal_rules
         WHERE template_id = matched_template_id AND answers @> conditions
         ORDER BY goal_id
-    );
-END
+    )
+    -- Keeps the subquery whole, so that it runs once per row and not once per reference.
+    OFFSET 0
 $$;
 
--- `submissions.goal_ids` stores the match, so that counting reads no answers.
-CREATE FUNCTION set_submission_goal_ids() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-    NEW.goal_ids := match_goal_ids(NEW.template_id, NEW."values");
-    RETURN NEW;
-END
-$$;
-
-CREATE TRIGGER set_submission_goal_ids BEFORE INSERT OR UPDATE OF "values" ON submissions
-FOR EACH ROW EXECUTE FUNCTION set_submission_goal_ids();
-
-CREATE FUNCTION rematch_template_submissions() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-    changed_template_id uuid := coalesce(NEW.template_id, OLD.template_id);
-BEGIN
-    -- No other transaction can upload to a template that this one has created.
-    IF EXISTS (
-        SELECT FROM templates
-        WHERE id = changed_template_id AND current_version = 1 AND xmin = pg_current_xact_id()::xid
-    ) AND NOT EXISTS (SELECT FROM submissions WHERE template_id = changed_template_id) THEN
-        RETURN NULL;
-    END IF;
-
-    -- Waits for uploads and reviews and blocks new ones, so that none misses the new rule or
-    -- deadlocks with the update below.
-    LOCK TABLE submissions IN EXCLUSIVE MODE;
-    UPDATE submissions SET goal_ids = match_goal_ids(template_id, "values")
-    WHERE template_id = changed_template_id AND goal_ids <> match_goal_ids(template_id, "values");
-    RETURN NULL;
-END
-$$;
-
-CREATE TRIGGER rematch_template_submissions AFTER INSERT OR DELETE ON goal_rules
-FOR EACH ROW EXECUTE FUNCTION rematch_template_submissions();
+GRANT EXECUTE ON FUNCTION match_goal_ids TO pinard_student, pinard_consultant, pinard_head;
 
 -- Adds `changed_rows` to `submission_counts`, or subtracts them when the argument is -1.
 CREATE FUNCTION update_submission_counts() RETURNS trigger
@@ -54,19 +20,22 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     sign integer := TG_ARGV[0];
 BEGIN
+    -- Waits for a recount, so that the rows are matched with the rules that it has applied.
+    PERFORM lock_key_shared('rules:' || template_id)
+    FROM (SELECT DISTINCT template_id FROM changed_rows) AS templates;
     -- One lock per student, taken in order, so that uploads and reviews cannot deadlock here.
     PERFORM lock_key('counts:' || student_id)
     FROM (SELECT DISTINCT student_id FROM changed_rows ORDER BY student_id) AS students;
 
-    INSERT INTO submission_counts AS counts (department_id, student_id, enrollment_id, goal_ids,
-        approved_count, pending_count, rejected_count)
-    SELECT department_id, student_id, enrollment_id, goal_ids,
+    INSERT INTO submission_counts AS counts (department_id, student_id, enrollment_id, template_id,
+        goal_ids, approved_count, pending_count, rejected_count)
+    SELECT department_id, student_id, enrollment_id, template_id, goal_ids,
         sign * count(*) FILTER (WHERE status = 'approved'),
         sign * count(*) FILTER (WHERE status = 'pending'),
         sign * count(*) FILTER (WHERE status = 'rejected')
-    FROM changed_rows
-    GROUP BY department_id, student_id, enrollment_id, goal_ids
-    ON CONFLICT (enrollment_id, goal_ids) DO UPDATE
+    FROM changed_rows, match_goal_ids(template_id, "values")
+    GROUP BY department_id, student_id, enrollment_id, template_id, goal_ids
+    ON CONFLICT (enrollment_id, template_id, goal_ids) DO UPDATE
     SET approved_count = counts.approved_count + excluded.approved_count,
         pending_count = counts.pending_count + excluded.pending_count,
         rejected_count = counts.rejected_count + excluded.rejected_count;
@@ -91,21 +60,56 @@ CREATE TRIGGER discount_deleted_rows AFTER DELETE ON submissions
 REFERENCING OLD TABLE AS changed_rows
 FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('-1');
 
+-- Replaces the counts of a template. It writes no submission.
+CREATE FUNCTION recount_template(counted_template_id uuid) RETURNS void LANGUAGE sql AS $$
+    SELECT lock_key('rules:' || counted_template_id);
+
+    DELETE FROM submission_counts WHERE template_id = counted_template_id;
+    INSERT INTO submission_counts (department_id, student_id, enrollment_id, template_id,
+        goal_ids, approved_count, pending_count, rejected_count)
+    SELECT department_id, student_id, enrollment_id, template_id, goal_ids,
+        count(*) FILTER (WHERE status = 'approved'),
+        count(*) FILTER (WHERE status = 'pending'),
+        count(*) FILTER (WHERE status = 'rejected')
+    FROM submissions, match_goal_ids(template_id, "values")
+    WHERE template_id = counted_template_id
+    GROUP BY department_id, student_id, enrollment_id, template_id, goal_ids;
+$$;
+
+CREATE FUNCTION recount_changed_templates() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    PERFORM recount_template(template_id)
+    FROM (SELECT DISTINCT template_id FROM changed_rows ORDER BY template_id) AS templates;
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER recount_inserted_rules AFTER INSERT ON goal_rules
+REFERENCING NEW TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION recount_changed_templates();
+
+CREATE TRIGGER recount_deleted_rules AFTER DELETE ON goal_rules
+REFERENCING OLD TABLE AS changed_rows
+FOR EACH STATEMENT EXECUTE FUNCTION recount_changed_templates();
+
 CREATE VIEW goal_progress WITH (security_invoker) AS
 SELECT p.id, e.internship_id, p.requirement_id, e.id AS enrollment_id, e.student_id, p.title,
     p.sort_index, p.target_count, p.approved_count, p.pending_count,
     least(100, 100 * p.approved_count / p.target_count) AS progress_percent,
     p.approved_count >= p.target_count AS is_met,
-    e.status = 'active' AND get_today() BETWEEN i.start_date + 7 AND i.end_date
-        AND p.approved_count + p.pending_count < 0.75 * p.target_count
-            * (get_today() - i.start_date) / (i.end_date - i.start_date + 1)
+    -- Under three quarters of the target's elapsed share, cross-multiplied to stay in integers.
+    e.status = 'active' AND today BETWEEN i.start_date + 7 AND i.end_date
+        AND 4::bigint * (p.approved_count + p.pending_count) * (i.end_date - i.start_date + 1)
+            < 3 * p.target_count * (today - i.start_date)
         AS is_behind_schedule,
-    CASE WHEN e.status = 'active' AND get_today() <= i.end_date THEN ceil(
+    CASE WHEN e.status = 'active' AND today <= i.end_date THEN ceil(
         greatest(0, p.target_count - p.approved_count - p.pending_count)
-        / greatest(1, (i.end_date - greatest(get_today(), i.start_date) + 1) / 7.0)
+        / greatest(1, (i.end_date - greatest(today, i.start_date) + 1) / 7.0)
     )::integer END AS weekly_pace
 FROM enrollments AS e
 JOIN internships AS i ON i.id = e.internship_id,
+(SELECT (SELECT get_today())) AS calendar (today),
 LATERAL (
     SELECT g.id, g.requirement_id, g.title, g.sort_index, g.target_count,
         coalesce(c.approved_count, 0) AS approved_count,

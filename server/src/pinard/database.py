@@ -77,9 +77,9 @@ class Transaction:
         """The date in the department's time zone."""
         return self.user.today
 
-    def lock(self, key: str) -> None:
-        """Hold an exclusive lock on `key` until the transaction ends."""
-        self.session.execute(LOCK_KEY, {"key": key})
+    def lock_department(self, purpose: str) -> None:
+        """Serialise the department's transactions that name the same `purpose`."""
+        self.session.execute(LOCK_KEY, {"key": f"{purpose}:{self.user.department_id}"})
 
     def get_row(self, model: type[RowType], row_id: UUID, *, lock: bool = False) -> RowType:
         """Return the row, or raise `ForbiddenError`. `lock` requires permission to update it."""

@@ -1,11 +1,13 @@
 """Exports the submissions of one template with their answers, across its versions."""
 
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
+from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
 from pydantic_core import from_json
-from sqlalchemy import select, text
+from sqlalchemy import Result, Row, select, text
 
 from pinard.database import Transaction
 from pinard.exports.answers import ColumnKey, VersionLayout, build_heading, get_column_key
@@ -38,6 +40,15 @@ SELECT_SUBMISSIONS = text(
     ORDER BY s.submitted_at, s.id
     """
 ).execution_options(yield_per=FETCH_ROW_COUNT)
+
+
+def prefetch_rows(result: Result[*tuple[Any, ...]]) -> Iterator[Row[*tuple[Any, ...]]]:
+    """Yield the rows of `result`, while PostgreSQL already produces the next batch."""
+    with ThreadPoolExecutor(1) as executor:
+        next_batch = executor.submit(result.fetchmany)
+        while batch := next_batch.result():
+            next_batch = executor.submit(result.fetchmany)
+            yield from batch
 
 
 def export_submissions(
@@ -74,7 +85,8 @@ def export_submissions(
             *map(escape_formula, heading_by_column.values()),
         ]
         result = transaction.session.connection().execute(SELECT_SUBMISSIONS, parameters)
-        for name, number, reviewer, comment, *figures, version_number, document in result:
+        for row in prefetch_rows(result):
+            name, number, reviewer, comment, *figures, version_number, document = row
             yield [
                 *[cell and escape_formula(cell) for cell in (name, number, reviewer, comment)],
                 *figures,

@@ -141,7 +141,7 @@ def apply_preset(transaction: Transaction, request: PresetApplication) -> Preset
     preset = load_preset(request.language or transaction.user.department_language)
     validate_application(preset, request)
     # Serialises concurrent requests, so that the second finds the rows of the first.
-    transaction.lock(f"preset:{transaction.user.department_id}")
+    transaction.lock_department("preset")
     requirements = add_requirements(transaction, preset)
     if internship_id := request.internship_id:
         new_keys = set(request.form_keys) - load_form_keys(transaction, internship_id)

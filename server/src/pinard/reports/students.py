@@ -21,11 +21,13 @@ CURRENT_ENROLLMENTS = """
     SELECT * FROM (
         SELECT e.*, rank() OVER (
             PARTITION BY e.student_id
-            ORDER BY greatest(0, i.start_date - get_today(), get_today() - i.end_date),
-                e.status <> 'active'
+            ORDER BY day_distance, e.status <> 'active'
         ) AS recency_rank
         FROM enrollments AS e
-        JOIN internships AS i ON i.id = e.internship_id
+        JOIN (
+            SELECT id, greatest(0, start_date - get_today(), get_today() - end_date) AS day_distance
+            FROM internships OFFSET 0
+        ) AS i ON i.id = e.internship_id
         JOIN users AS u ON u.id = e.student_id
         WHERE e.status <> 'withdrawn' AND u.active
     ) AS ranked
@@ -51,8 +53,10 @@ SELECT_STUDENTS = """
             count(*) FILTER (WHERE is_behind_schedule) AS behind_goal_count,
             100 * count(*) FILTER (WHERE is_met) / greatest(1, count(*)) AS goals_met_percent,
             coalesce(sum(progress_percent) / count(*), 0) AS progress_percent,
-            coalesce(json_object_agg(id, approved_count), json_build_object())
-                AS approved_count_by_goal_id
+            coalesce(
+                json_object_agg(id, approved_count) FILTER (WHERE internship_id = :internship_id),
+                json_build_object()
+            ) AS approved_count_by_goal_id
         FROM goal_progress WHERE enrollment_id = e.id
     ) AS goals,
     LATERAL (
@@ -70,16 +74,18 @@ SELECT_STUDENTS = """
 
 SELECT_GOALS = text(
     """
+    WITH progress AS MATERIALIZED (
+        SELECT p.id, p.is_met, p.approved_count, p.pending_count
+        FROM goal_progress AS p
+        JOIN enrollments AS e ON e.id = p.enrollment_id
+        WHERE p.internship_id = :internship_id AND e.status <> 'withdrawn'
+    )
     SELECT g.id, g.title, g.target_count, count(p.id) AS student_count,
         count(*) FILTER (WHERE p.is_met) AS met_student_count,
         coalesce(sum(p.approved_count), 0) AS approved_count,
         coalesce(sum(p.pending_count), 0) AS pending_count
     FROM goals AS g
-    LEFT JOIN (
-        SELECT p.* FROM goal_progress AS p
-        JOIN enrollments AS e ON e.id = p.enrollment_id
-        WHERE p.internship_id = :internship_id AND e.status <> 'withdrawn'
-    ) AS p ON p.id = g.id
+    LEFT JOIN progress AS p ON p.id = g.id
     WHERE g.internship_id = :internship_id AND g.active
     GROUP BY g.id
     ORDER BY g.sort_index, g.id

@@ -26,7 +26,7 @@ def apply_plan(transaction: Transaction, plan: RosterPlan) -> None:
 
 def enrol_students(transaction: Transaction, roster: Roster, *, dry_run: bool) -> RosterResponse:
     """Import the valid rows and skip the others. With `dry_run`, only report the results."""
-    transaction.lock(f"roster:{transaction.user.department_id}")
+    transaction.lock_department("roster")
     valid_rows: dict[int, ValidRow] = {}
     error_codes = dict(roster.error_code_by_line_number)
     for line_number, row in roster.row_by_line_number.items():

@@ -3,11 +3,12 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, any_, bindparam, func, select
+from sqlalchemy import Row, Text, any_, bindparam, func, select
 
 from pinard.database import Transaction
 from pinard.enrollments.models import Enrollment
@@ -32,7 +33,7 @@ class UploadTarget:
 
 
 TargetKey = tuple[UUID, UUID, int]
-TARGET_ADAPTER = TypeAdapter(UploadTarget)
+FIELDS_ADAPTER = TypeAdapter(list[FieldDefinition])
 SELECT_TARGETS = (
     select(
         Enrollment.id.label("enrollment_id"),
@@ -42,7 +43,7 @@ SELECT_TARGETS = (
         Internship.late_upload_until,
         TemplateVersion.template_id,
         TemplateVersion.version.label("template_version"),
-        TemplateVersion.fields,
+        TemplateVersion.fields.cast(Text).label("fields_json"),
     )
     .join(Internship, Internship.id == Enrollment.internship_id)
     .join(Template, Template.internship_id == Internship.id)
@@ -58,12 +59,26 @@ def get_target_key(upload: SubmissionUpload | Submission | Row[*tuple[Any, ...]]
     return upload.enrollment_id, upload.template_id, upload.template_version
 
 
+@lru_cache(maxsize=64)
+def parse_fields(fields_json: str) -> list[FieldDefinition]:
+    return FIELDS_ADAPTER.validate_json(fields_json)
+
+
 def load_targets(
     transaction: Transaction, uploads: Sequence[SubmissionUpload]
 ) -> dict[TargetKey, UploadTarget]:
     template_ids = list({upload.template_id for upload in uploads})
     rows = transaction.session.connection().execute(SELECT_TARGETS, {"template_ids": template_ids})
-    return {get_target_key(row): TARGET_ADAPTER.validate_python(row._asdict()) for row in rows}
+    return {
+        get_target_key(row): UploadTarget(
+            row.enrollment_status,
+            row.start_date,
+            row.end_date,
+            row.late_upload_until,
+            parse_fields(row.fields_json),
+        )
+        for row in rows
+    }
 
 
 def require_open_enrollment(target: UploadTarget, today: date) -> None:

@@ -26,7 +26,7 @@ from pinard.submissions.schemas import BatchResult, SubmissionUpload
 from pinard.templates.values import keep_answers
 from pinard.users.roles import require_role
 
-IS_ANY_STORED = text("SELECT EXISTS (SELECT FROM submissions WHERE id = ANY(CAST(:ids AS uuid[])))")
+BEGIN_UPLOAD = text("SELECT begin_upload(CAST(:ids AS uuid[]))")
 # `DO NOTHING` skips an id that belongs to another user; that item is then reported as 403.
 INSERT_SUBMISSIONS = text(
     """
@@ -62,8 +62,6 @@ def lock_stored_submissions(
     transaction: Transaction, submission_ids: Sequence[UUID]
 ) -> dict[UUID, StoredSubmission]:
     session = transaction.session
-    if not session.scalar(IS_ANY_STORED, {"ids": submission_ids}):
-        return {}
     is_requested = Submission.id.in_(submission_ids)
     # The row policy hides approved rows from FOR UPDATE, so a second query reads all of them.
     session.execute(
@@ -129,10 +127,9 @@ def upload_submissions(
     transaction: Transaction, uploads: Sequence[SubmissionUpload]
 ) -> list[BatchResult]:
     require_role(transaction, "student")
-    # Serialises the uploads of one student, who may use two devices at once.
-    transaction.lock(str(transaction.user.id))
     submission_ids = [upload.id for upload in uploads]
-    stored_by_id = lock_stored_submissions(transaction, submission_ids)
+    is_any_stored = transaction.session.scalar(BEGIN_UPLOAD, {"ids": submission_ids})
+    stored_by_id = lock_stored_submissions(transaction, submission_ids) if is_any_stored else {}
     targets = load_targets(transaction, uploads)
 
     errors: dict[int, ApiError] = {}

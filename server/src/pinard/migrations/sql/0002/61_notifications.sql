@@ -2,17 +2,26 @@
 -- recipient and nothing else: `user:<id>`, `heads:<department id>`, `department:<id>` or
 -- `session:<id>`. PostgreSQL delivers equal payloads of a transaction once, after its commit.
 
--- The trigger's argument is a query over `changed_rows` that returns recipients.
-CREATE FUNCTION notify_recipients() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+-- Creates a trigger that notifies the recipients that `recipient_query` returns. Each trigger has
+-- its own function, because PostgreSQL would plan a query passed as an argument on every call.
+CREATE PROCEDURE create_notification_trigger(
+    name text, table_name text, operation text, transition_tables text, recipient_query text
+) LANGUAGE plpgsql AS $$
 BEGIN
-    EXECUTE format(
-        'SELECT count(pg_notify(''pinard_events'', recipient))
-         FROM (SELECT DISTINCT recipient FROM (%s) AS source (recipient)) AS recipients
-         WHERE recipient IS NOT NULL',
-        TG_ARGV[0]
-    );
-    RETURN NULL;
+    EXECUTE format($definition$
+        CREATE FUNCTION %1$I() RETURNS trigger
+        LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $body$
+        BEGIN
+            PERFORM pg_notify('pinard_events', recipient)
+            FROM (SELECT DISTINCT recipient FROM (%5$s) AS source (recipient)) AS recipients
+            WHERE recipient IS NOT NULL;
+            RETURN NULL;
+        END
+        $body$;
+
+        CREATE TRIGGER %1$I AFTER %3$s ON %2$I REFERENCING %4$s
+        FOR EACH STATEMENT EXECUTE FUNCTION %1$I();
+    $definition$, name, table_name, operation, transition_tables, recipient_query);
 END
 $$;
 
@@ -52,11 +61,11 @@ BEGIN
         ('auth_sessions', ARRAY['DELETE'], 'SELECT ''session:'' || id FROM changed_rows')
     ) AS definitions (table_name, operations, recipient_query) LOOP
         FOREACH operation IN ARRAY definition.operations LOOP
-            EXECUTE format(
-                'CREATE TRIGGER %I AFTER %s ON %I REFERENCING %s TABLE AS changed_rows
-                 FOR EACH STATEMENT EXECUTE FUNCTION notify_recipients(%L)',
-                'notify_' || lower(operation), operation, definition.table_name,
-                CASE operation WHEN 'DELETE' THEN 'OLD' ELSE 'NEW' END, definition.recipient_query
+            CALL create_notification_trigger(
+                'notify_' || definition.table_name || '_' || lower(operation),
+                definition.table_name, operation,
+                CASE operation WHEN 'DELETE' THEN 'OLD' ELSE 'NEW' END || ' TABLE AS changed_rows',
+                definition.recipient_query
             );
         END LOOP;
     END LOOP;
@@ -64,15 +73,15 @@ END
 $$;
 
 -- A consultant's screens must drop the students who are no longer assigned to her.
-CREATE TRIGGER notify_previous_consultant AFTER UPDATE ON enrollments
-REFERENCING OLD TABLE AS changed_rows
-FOR EACH STATEMENT
-EXECUTE FUNCTION notify_recipients('SELECT ''user:'' || consultant_id FROM changed_rows');
+CALL create_notification_trigger(
+    'notify_previous_consultant', 'enrollments', 'UPDATE', 'OLD TABLE AS changed_rows',
+    'SELECT ''user:'' || consultant_id FROM changed_rows'
+);
 
 -- Sign-ins, preferences and digests also update `users`, and concern nobody else.
-CREATE TRIGGER notify_update AFTER UPDATE ON users
-REFERENCING OLD TABLE AS previous_rows NEW TABLE AS current_rows
-FOR EACH STATEMENT EXECUTE FUNCTION notify_recipients($$
+CALL create_notification_trigger(
+    'notify_users_update', 'users', 'UPDATE',
+    'OLD TABLE AS previous_rows NEW TABLE AS current_rows', $$
     SELECT unnest(ARRAY[
         'heads:' || u.department_id, 'user:' || u.id,
         'user:' || e.student_id, 'user:' || e.consultant_id

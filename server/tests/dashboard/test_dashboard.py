@@ -47,3 +47,10 @@ def test_closed_problem_report_is_not_counted(department):
     report = send_report(department.student).json()
     department.head.patch(f"/problem-reports/{report['id']}", {"status": "closed"})
     assert department.head.get("/dashboard")["open_problem_count"] == 1
+
+
+def test_submission_for_a_deactivated_consultant_has_no_reviewer(department):
+    department.submit()
+    department.head.patch(f"/users/{department.consultant.id}", {"active": False})
+    dashboard = department.head.get("/dashboard")
+    assert (dashboard["unassigned_pending_count"], dashboard["longest_queues"]) == (1, [])

@@ -64,6 +64,12 @@ def test_head_is_told_of_overdue_and_unassigned_forms(department, clock, run_dig
     assert expected in run_digests()["nur"]
 
 
+def test_head_is_told_of_the_forms_of_a_deactivated_consultant(department, run_digests):
+    department.submit()
+    department.head.patch(f"/users/{department.consultant.id}", {"active": False})
+    assert "- Forms from students without a consultant: 1" in run_digests()["nur"]
+
+
 def test_rejected_form_is_omitted_after_the_upload_period(department, clock, run_digests):
     department.reject(department.submit())
     clock.advance(days=90)

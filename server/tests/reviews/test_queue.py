@@ -47,3 +47,11 @@ def test_late_filter_selects_uploads_after_the_end_date(department, clock):
     clock.advance(days=1)
     late_upload = department.submit()
     assert list_queue_ids(department.consultant, filter="late") == [late_upload["id"]]
+
+
+def test_unassigned_filter_selects_the_submissions_of_a_deactivated_consultant(department):
+    expected_id = department.submit()["id"]
+    department.submit(department.other_student)
+    department.head.patch(f"/users/{department.consultant.id}", {"active": False})
+    items = department.head.list_items("/submissions", status="pending", filter="unassigned")
+    assert [item["id"] for item in items] == [expected_id]

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
 
 from pinard.dashboard.schemas import ConsultantBacklog, DashboardResponse
 from pinard.database import Transaction
+from pinard.enrollments.conditions import IS_UNASSIGNED
 from pinard.enrollments.models import Enrollment
 from pinard.internships.models import Internship
 from pinard.problem_reports.models import ProblemReport
@@ -21,10 +22,8 @@ def build_count(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
 
 
 def build_totals_query() -> Select[*tuple[Any, ...]]:
-    deactivated_user_ids = select(User.id).where(~User.active).correlate(None)
     unassigned_student_ids = select(Enrollment.student_id).where(
-        Enrollment.status == "active",
-        Enrollment.consultant_id.is_(None) | Enrollment.consultant_id.in_(deactivated_user_ids),
+        Enrollment.status == "active", IS_UNASSIGNED
     )
     is_student = User.active & (User.role == "student")
     newest_internship_id = (
@@ -43,11 +42,11 @@ def build_totals_query() -> Select[*tuple[Any, ...]]:
 
 
 def build_queues_query(transaction: Transaction) -> Select[*tuple[Any, ...]]:
-    """Select one row per consultant with pending submissions, and one for those without any."""
+    """Select one row per active consultant with pending submissions, and one for the rest."""
     is_overdue = build_filter_conditions(transaction)["overdue"]
     return (
         select(
-            Enrollment.consultant_id,
+            User.id.label("consultant_id"),
             User.full_name.label("consultant_name"),
             func.count().label("pending_count"),
             func.count().filter(is_overdue).label("overdue_count"),
@@ -55,10 +54,10 @@ def build_queues_query(transaction: Transaction) -> Select[*tuple[Any, ...]]:
         )
         .select_from(Submission)
         .join(Enrollment, Enrollment.id == Submission.enrollment_id)
-        .outerjoin(User, User.id == Enrollment.consultant_id)
+        .outerjoin(User, (User.id == Enrollment.consultant_id) & User.active)
         .where(Submission.status == "pending")
-        .group_by(Enrollment.consultant_id, User.full_name)
-        .order_by(func.count().desc(), Enrollment.consultant_id)
+        .group_by(User.id, User.full_name)
+        .order_by(func.count().desc(), User.id)
     )
 
 

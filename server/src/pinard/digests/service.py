@@ -19,12 +19,13 @@ SELECT_DIGESTS = text(
         SELECT id AS department_id, timezone, (:now AT TIME ZONE timezone)::date AS today
         FROM departments
     ), backlog AS (
-        SELECT s.department_id, e.consultant_id, count(*) AS pending_count,
+        SELECT s.department_id, consultant.id AS consultant_id, count(*) AS pending_count,
             count(*) FILTER (
                 WHERE d.today - (s.submitted_at AT TIME ZONE d.timezone)::date > :overdue_day_count
             ) AS overdue_count
         FROM submissions AS s
         JOIN enrollments AS e ON e.id = s.enrollment_id
+        LEFT JOIN users AS consultant ON consultant.id = e.consultant_id AND consultant.active
         JOIN local_dates AS d ON d.department_id = s.department_id
         WHERE s.status = 'pending'
         GROUP BY 1, 2

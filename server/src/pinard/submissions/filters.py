@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, func, or_, select, tuple_
 
 from pinard.database import Transaction
+from pinard.enrollments.conditions import IS_UNASSIGNED
 from pinard.enrollments.models import Enrollment
 from pinard.submissions.models import Submission
 from pinard.submissions.schemas import SubmissionFilter, SubmissionScope
@@ -31,7 +32,7 @@ def build_filter_conditions(transaction: Transaction) -> dict[SubmissionFilter, 
         "overdue": Submission.submitted_at < overdue_before,
         "resubmitted": Submission.revision > 1,
         "late": Submission.is_late.is_(True),
-        "unassigned": build_enrollment_condition(Enrollment.consultant_id.is_(None)),
+        "unassigned": build_enrollment_condition(IS_UNASSIGNED),
     }
 
 

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import Engine, NullPool, create_engine, text
 from sqlalchemy.orm import Session
 
-from pinard.errors import ForbiddenError
+from pinard.errors import InaccessibleRowError
 from pinard.models import DepartmentRow, import_all_models
 from pinard.schemas import Language, Role
 
@@ -82,10 +82,10 @@ class Transaction:
         self.session.execute(LOCK_KEY, {"key": f"{purpose}:{self.user.department_id}"})
 
     def get_row(self, model: type[RowType], row_id: UUID, *, lock: bool = False) -> RowType:
-        """Return the row, or raise `ForbiddenError`. `lock` requires permission to update it."""
+        """Raise `InaccessibleRowError` unless the user can read the row, or with `lock` update it."""
         row = self.session.get(model, row_id, with_for_update={"key_share": True} if lock else None)
         if row is None:
-            raise ForbiddenError(f"{model.__tablename__} id={row_id} is missing or forbidden")
+            raise InaccessibleRowError(model.__tablename__, row_id)
         return row
 
     def insert_row(self, model: type[RowType], **values: Any) -> RowType:

@@ -1,6 +1,7 @@
 """Errors that carry an HTTP status and a stable code, which the app translates."""
 
 from typing import Any
+from uuid import UUID
 
 from pydantic import BaseModel
 
@@ -32,12 +33,17 @@ class UnauthorizedError(ApiError):
 
 
 class ForbiddenError(ApiError):
-    """Also raised for a missing row, so that the response does not reveal which ids exist."""
-
     status_code = 403
 
     def __init__(self, message: str, code: str = "forbidden") -> None:
         super().__init__(code, message)
+
+
+class InaccessibleRowError(ForbiddenError):
+    """Raised for a missing row too, so that the response does not reveal which ids exist."""
+
+    def __init__(self, table_name: str, row_id: UUID) -> None:
+        super().__init__(f"{table_name} id={row_id} is missing or forbidden")
 
 
 class ConflictError(ApiError):

@@ -1,4 +1,4 @@
-"""Sign-in by one-time code. The limits and the attempt count are in `sign_in.sql`."""
+"""Sign-in by one-time code. The limits and the attempt count are in `20_sign_in.sql`."""
 
 import hmac
 import secrets

@@ -38,7 +38,7 @@ class EventHub:
 
     @contextmanager
     def subscribe(self, recipients: Collection[str]) -> Iterator[Subscription]:
-        """`recipients` have the format that `notifications.sql` describes."""
+        """`recipients` have the format that `61_notifications.sql` describes."""
         subscription = Subscription()
         for recipient in recipients:
             self._subscriptions[recipient].add(subscription)

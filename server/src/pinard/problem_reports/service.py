@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from pinard.audit.recording import record_events, update_audited_row
 from pinard.database import Transaction
-from pinard.errors import ForbiddenError
+from pinard.errors import ForbiddenError, InaccessibleRowError
 from pinard.pagination import fetch_page
 from pinard.problem_reports.models import ProblemReport
 from pinard.problem_reports.schemas import (
@@ -58,7 +58,7 @@ def list_problem_reports(
 def get_problem_report(transaction: Transaction, report_id: UUID) -> ProblemReportResponse:
     row = transaction.session.execute(SELECT_REPORTS.where(ProblemReport.id == report_id)).first()
     if row is None:
-        raise ForbiddenError(f"problem_reports id={report_id} is missing or forbidden")
+        raise InaccessibleRowError("problem_reports", report_id)
     return ProblemReportResponse.model_validate(row)
 
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pinard.database import Transaction
-from pinard.errors import ForbiddenError
+from pinard.errors import InaccessibleRowError
 from pinard.users.models import User
 
 
@@ -11,4 +11,4 @@ def require_visible_student(transaction: Transaction, student_id: UUID) -> None:
     else:
         is_visible = transaction.get_row(User, student_id).role == "student"
     if not is_visible:
-        raise ForbiddenError(f"users id={student_id} is missing or forbidden")
+        raise InaccessibleRowError("users", student_id)

@@ -8,6 +8,7 @@ from sqlalchemy import Row, select
 
 from pinard.database import Transaction
 from pinard.exports.csv_export import build_csv_response
+from pinard.exports.labels import translate_label
 from pinard.requirements.schemas import (
     GraduationQuery,
     GraduationReport,
@@ -23,11 +24,7 @@ from pinard.users.roles import require_role
 
 StudentRow = Row[*tuple[Any, ...]]
 
-CSV_HEADERS = {
-    "en": ["Student number", "Name", "Graduation year", "Requirements not met"],
-    "tr": ["Öğrenci numarası", "Ad soyad", "Mezuniyet yılı", "Eksik koşul sayısı"],
-}
-PRIOR_CREDIT_SUFFIX = {"en": "of which prior credit", "tr": "önceki kayıtlardan sayılan"}
+CSV_COLUMN_NAMES = ("student_number", "full_name", "graduation_year", "short_count")
 
 
 def list_active_students(transaction: Transaction) -> Sequence[StudentRow]:
@@ -98,10 +95,11 @@ def summarize_next_class(transaction: Transaction) -> GraduationSummary:
 
 
 def export_graduation_report(report: GraduationReport, language: Language) -> Response:
+    prior_label = translate_label("prior_count", language)
     header = [
-        *CSV_HEADERS[language],
+        *(translate_label(name, language) for name in CSV_COLUMN_NAMES),
         *(f"{item.title} ({item.target_count})" for item in report.requirements),
-        *(f"{item.title}: {PRIOR_CREDIT_SUFFIX[language]}" for item in report.requirements),
+        *(f"{item.title}: {prior_label}" for item in report.requirements),
     ]
     rows = (
         [

@@ -15,7 +15,7 @@ from pinard.requirements.schemas import (
 )
 
 
-def to_response(row: Requirement) -> RequirementResponse:
+def build_response(row: Requirement) -> RequirementResponse:
     alternative = None
     if row.alternative_requirement_id:
         alternative = {
@@ -43,7 +43,7 @@ def validate_alternative(row: Requirement) -> None:
 
 def list_requirements(transaction: Transaction) -> list[RequirementResponse]:
     statement = select(Requirement).order_by(Requirement.sort_index, Requirement.id)
-    return [to_response(row) for row in transaction.session.scalars(statement)]
+    return [build_response(row) for row in transaction.session.scalars(statement)]
 
 
 def create_requirement(
@@ -59,7 +59,7 @@ def create_requirement(
         sort_index=transaction.session.scalar(select(func.count(Requirement.id))),
     )
     validate_alternative(row)
-    return to_response(row)
+    return build_response(row)
 
 
 def update_requirement(
@@ -72,4 +72,4 @@ def update_requirement(
         changes |= build_alternative_columns(request.alternative)
     update_audited_row(transaction, "requirement", row, changes)
     validate_alternative(row)
-    return to_response(row)
+    return build_response(row)

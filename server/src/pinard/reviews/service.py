@@ -6,10 +6,10 @@ from sqlalchemy import text
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
-from pinard.errors import ApiError, ConflictError, InvalidInputError
+from pinard.errors import ApiError, ConflictError, InaccessibleRowError, InvalidInputError
 from pinard.reviews.schemas import ReviewRequest, ReviewTarget
 from pinard.submissions.models import Submission
-from pinard.submissions.queries import build_forbidden_error, load_submissions
+from pinard.submissions.queries import load_submissions
 from pinard.submissions.schemas import BatchResult, SubmissionResponse
 from pinard.users.roles import require_role
 
@@ -42,7 +42,7 @@ def find_review_error(
     A retry of the reviewer's own decision therefore succeeds and changes nothing.
     """
     if stored is None:
-        return build_forbidden_error(target.id)
+        return InaccessibleRowError("submissions", target.id)
     if stored.revision != target.revision:
         return ConflictError(
             "revision_conflict",

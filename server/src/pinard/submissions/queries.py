@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Label, Select, and_, select, text
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pinard.database import Transaction
-from pinard.errors import ForbiddenError
+from pinard.errors import InaccessibleRowError
 from pinard.goals.schemas import GoalQuery
 from pinard.goals.service import list_goal_progress
 from pinard.internships.models import Internship
@@ -66,10 +66,6 @@ def load_submissions(
     return {item.id: item for item in SUBMISSION_LIST_ADAPTER.validate_json(document)}
 
 
-def build_forbidden_error(submission_id: UUID) -> ForbiddenError:
-    return ForbiddenError(f"submission id={submission_id} is missing or forbidden")
-
-
 def list_submissions(transaction: Transaction, query: SubmissionQuery) -> Page[SubmissionSummary]:
     statement = SELECT_SUMMARIES.where(*build_scope_conditions(query))
     if query.status:
@@ -90,7 +86,7 @@ def list_submissions(transaction: Transaction, query: SubmissionQuery) -> Page[S
 def get_submission_detail(transaction: Transaction, submission_id: UUID) -> SubmissionDetail:
     submission = load_submissions(transaction, [submission_id]).get(submission_id)
     if submission is None:
-        raise build_forbidden_error(submission_id)
+        raise InaccessibleRowError("submissions", submission_id)
     previous_values = (
         select(SubmissionRevision.values)
         .where(
@@ -114,7 +110,7 @@ def get_submission_detail(transaction: Transaction, submission_id: UUID) -> Subm
         .where(Submission.id == submission_id)
     ).one_or_none()
     if context is None:
-        raise build_forbidden_error(submission_id)
+        raise InaccessibleRowError("submissions", submission_id)
     goals = list_goal_progress(transaction, GoalQuery(enrollment_id=submission.enrollment_id))
     matched_goals = [goal for goal in goals if goal.id in submission.goal_ids]
     return SubmissionDetail.model_validate(

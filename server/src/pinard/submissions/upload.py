@@ -10,7 +10,13 @@ from sqlalchemy import select, text
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
-from pinard.errors import ApiError, ConflictError, ForbiddenError, InvalidInputError
+from pinard.errors import (
+    ApiError,
+    ConflictError,
+    ForbiddenError,
+    InaccessibleRowError,
+    InvalidInputError,
+)
 from pinard.submissions.acceptance import (
     TargetKey,
     UploadTarget,
@@ -21,7 +27,7 @@ from pinard.submissions.acceptance import (
     validate_started_on,
 )
 from pinard.submissions.models import Submission, SubmissionRevision
-from pinard.submissions.queries import build_forbidden_error, load_submissions
+from pinard.submissions.queries import load_submissions
 from pinard.submissions.schemas import BatchResult, SubmissionUpload
 from pinard.templates.values import keep_answers
 from pinard.users.roles import require_role
@@ -149,7 +155,7 @@ def upload_submissions(
     results = []
     for index, submission_id in enumerate(submission_ids):
         submission = submissions.get(submission_id)
-        missing_error = None if submission else build_forbidden_error(submission_id)
+        missing_error = None if submission else InaccessibleRowError("submissions", submission_id)
         results.append(
             BatchResult.build(submission_id, submission, errors.get(index, missing_error))
         )

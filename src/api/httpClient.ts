@@ -1,11 +1,11 @@
 import { create, type AxiosInstance } from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+export const HTTP_TIMEOUT_MS = 15_000;
 
 export function createHttpClient(baseUrl: string): AxiosInstance {
   return create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: HTTP_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     paramsSerializer: { indexes: null },
   });

@@ -1,6 +1,6 @@
 import type { Api } from './Api';
 
-const UPLOAD_TIMEOUT_MS = 60_000;
+const MULTIPART_TIMEOUT_MS = 60_000;
 
 /** A browser uploads a `Blob`. React Native uploads a file by its URI. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
@@ -17,6 +17,6 @@ export async function postMultipart<Body>(
   }
   // Without this header, axios declares the body as URL-encoded on React Native.
   const headers = { 'Content-Type': 'multipart/form-data' };
-  const config = { method: 'POST', url, data, params, headers, timeout: UPLOAD_TIMEOUT_MS };
+  const config = { method: 'POST', url, data, params, headers, timeout: MULTIPART_TIMEOUT_MS };
   return (await api.send<Body>(config)).data;
 }

@@ -82,7 +82,7 @@ class Transaction:
         self.session.execute(LOCK_KEY, {"key": f"{purpose}:{self.user.department_id}"})
 
     def get_row(self, model: type[RowType], row_id: UUID, *, lock: bool = False) -> RowType:
-        """Raise `InaccessibleRowError` unless the user can read the row, or with `lock` update it."""
+        """Raise `InaccessibleRowError` if the row is hidden, or with `lock` if it is read-only."""
         row = self.session.get(model, row_id, with_for_update={"key_share": True} if lock else None)
         if row is None:
             raise InaccessibleRowError(model.__tablename__, row_id)

@@ -6,6 +6,8 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from openpyxl import Workbook
 
+from tests.test_query_counts import count_queries
+
 HEADER = ["email", "full_name", "student_number", "internship_code"]
 ROWS = [
     ["sule@example.edu", "Şule Işıkdağ", "00417", "EBE-402"],
@@ -43,10 +45,13 @@ def encode_archive(name, content):
     return output.getvalue()
 
 
-def upload(department, data, dry_run=True, media_type="text/csv"):
+def post_file(department, data, media_type="text/csv", **params):
     files = {"file": ("roster", data, media_type)}
-    params = {"dry_run": dry_run}
-    return department.head.request("POST", "/enrol/csv", files=files, params=params).json()
+    return department.head.request("POST", "/enrol/csv", files=files, params=params)
+
+
+def upload_roster(department, data, dry_run=True, **options):
+    return post_file(department, data, dry_run=dry_run, **options).json()
 
 
 EQUIVALENT_FILES = {
@@ -66,6 +71,7 @@ EQUIVALENT_FILES = {
         + [[email, *name.split(), *cells] for email, name, *cells in ROWS]
     ),
     "text_formulas": encode_csv([HEADER] + [[*row[:2], f'="{row[2]}"', row[3]] for row in ROWS]),
+    "full_width_digits": encode_csv(TABLE).replace(b"004", "\uff10\uff10\uff14".encode()),
     "workbook": encode_workbook([["Notes"]], [["Year 4"], [], *TABLE]),
     "workbook_with_padded_numbers": encode_workbook(
         [HEADER] + [[*row[:2], int(row[2]), row[3]] for row in ROWS], number_format="00000"
@@ -75,7 +81,7 @@ EQUIVALENT_FILES = {
 
 @pytest.mark.parametrize("name", EQUIVALENT_FILES)
 def test_equivalent_files_give_the_same_preview(department, name):
-    results = upload(department, EQUIVALENT_FILES[name])["rows"]
+    results = upload_roster(department, EQUIVALENT_FILES[name])["rows"]
     assert [[result[column] for column in HEADER] for result in results] == ROWS
     assert {result["status"] for result in results} == {"created"}
 
@@ -85,25 +91,25 @@ def test_equivalent_files_give_the_same_preview(department, name):
     ["text/comma-separated-values", "application/vnd.ms-excel", "application/octet-stream"],
 )
 def test_media_type_is_ignored(department, media_type):
-    assert len(upload(department, encode_csv(TABLE), media_type=media_type)["rows"]) == 3
+    assert len(upload_roster(department, encode_csv(TABLE), media_type=media_type)["rows"]) == 3
 
 
 def test_invalid_row_is_skipped_and_numbered(department):
     data = encode_csv([["Title"], *TABLE, ["selin.example.edu", "Selin Öz", "00420", "EBE-402"]])
-    result = upload(department, data, dry_run=False)["rows"][3]
+    result = upload_roster(department, data, dry_run=False)["rows"][3]
     assert (result["row_number"], result["line_number"]) == (4, 6)
     assert result["error_code"] == "invalid_email"
     assert len(department.head.list_items("/users", role="student")) == 3
 
 
 def test_second_import_of_a_file_changes_nothing(department):
-    upload(department, encode_csv(TABLE), dry_run=False)
-    results = upload(department, encode_csv(TABLE), dry_run=False)["rows"]
+    upload_roster(department, encode_csv(TABLE), dry_run=False)
+    results = upload_roster(department, encode_csv(TABLE), dry_run=False)["rows"]
     assert {result["status"] for result in results} == {"unchanged"}
 
 
 def test_either_spelling_of_an_imported_address_signs_in(department):
-    upload(department, EQUIVALENT_FILES["typed_headers"], dry_run=False)
+    upload_roster(department, EQUIVALENT_FILES["typed_headers"], dry_run=False)
     emails = ["sule@example.edu", "Sule@Example.edu "]
     assert len({department.sign_in(email).id for email in emails}) == 1
 
@@ -111,14 +117,39 @@ def test_either_spelling_of_an_imported_address_signs_in(department):
 def test_optional_columns_are_imported(department):
     header = [*HEADER, "Danışman E-posta", "Mezuniyet Yılı"]
     data = encode_workbook([header, [*ROWS[0], department.consultant.email, 2028]])
-    upload(department, data, dry_run=False)
+    upload_roster(department, data, dry_run=False)
     (student,) = department.consultant.list_items("/users", role="student")
     assert student["graduation_year"] == 2028
 
 
+def test_default_internship_code_replaces_a_missing_column(department):
+    data = encode_csv([row[:3] for row in TABLE])
+    results = upload_roster(department, data, default_internship_code="EBE-402")["rows"]
+    assert [[result[column] for column in HEADER] for result in results] == ROWS
+
+
+def test_default_internship_code_applies_only_to_empty_cells(department):
+    department.create_internship("EBE-502")
+    data = encode_csv([HEADER, ROWS[0], [*ROWS[1][:3], ""]])
+    results = upload_roster(department, data, default_internship_code="EBE-502")["rows"]
+    assert [result["internship_code"] for result in results] == ["EBE-402", "EBE-502"]
+
+
+@pytest.mark.parametrize("dry_run", [True, False])
+def test_import_makes_as_many_queries_for_20_rows_as_for_2(client, department, dry_run):
+    consultant_email = department.consultant.email
+
+    def count_import_queries(numbers):
+        rows = [[f"s{n}@example.edu", "Ece Tan", n, "EBE-402", consultant_email] for n in numbers]
+        data = encode_csv([[*HEADER, "consultant_email"], *rows])
+        return count_queries(client, lambda: post_file(department, data, dry_run=dry_run))
+
+    assert count_import_queries(range(20)) == count_import_queries(range(20, 22))
+
+
 def test_unknown_extra_header_is_reported(department):
     data = encode_csv([[*HEADER, "Mentor"], *ROWS])
-    assert upload(department, data)["ignored_columns"] == ["Mentor"]
+    assert upload_roster(department, data)["ignored_columns"] == ["Mentor"]
 
 
 @pytest.mark.parametrize(
@@ -126,6 +157,7 @@ def test_unknown_extra_header_is_reported(department):
     [
         ("Ece Tan", "2.02104E+11", "damaged_student_number"),
         ("Ece Tan", "417.0", "damaged_student_number"),
+        ("Ece Tan", "20\u00a0240\u00a0101", "damaged_student_number"),
         ("Ece Tan", "#REF!", "damaged_student_number"),
         ("Ece Tan", date(2021, 4, 17), "damaged_student_number"),
         ("Ece Tan", 2021041700000000, "damaged_student_number"),
@@ -135,16 +167,16 @@ def test_unknown_extra_header_is_reported(department):
 )
 def test_damaged_value_is_a_row_error(department, name, number, expected_code):
     data = encode_workbook([HEADER, ["ece@example.edu", name, number, "EBE-402"]])
-    assert upload(department, data)["rows"][0]["error_code"] == expected_code
+    assert upload_roster(department, data)["rows"][0]["error_code"] == expected_code
 
 
 def test_unquoted_separator_is_a_row_error(department):
     data = encode_csv([HEADER]) + b"ece@example.edu,Tan, Ece,00417,EBE-402"
-    assert upload(department, data)["rows"][0]["error_code"] == "extra_cells"
+    assert upload_roster(department, data)["rows"][0]["error_code"] == "extra_cells"
 
 
 def test_unknown_required_header_is_named(department):
-    details = upload(department, encode_csv([["Contact", *HEADER[1:]], *ROWS]))["details"]
+    details = upload_roster(department, encode_csv([["Contact", *HEADER[1:]], *ROWS]))["details"]
     assert details["missing_columns"] == ["email"]
     assert "Contact" in details["found_headers"]
 
@@ -166,15 +198,15 @@ REFUSED_FILES = {
 @pytest.mark.parametrize("name", REFUSED_FILES)
 def test_unusable_file_is_refused_with_its_cause(department, name):
     data, expected_code = REFUSED_FILES[name]
-    assert upload(department, data)["code"] == expected_code
+    assert upload_roster(department, data)["code"] == expected_code
 
 
 def test_file_over_2_megabytes_is_refused_with_the_limit(department):
-    assert upload(department, bytes(3 * 2**20))["details"]["max_megabytes"] == 2
+    assert upload_roster(department, bytes(3 * 2**20))["details"]["max_megabytes"] == 2
 
 
 @pytest.mark.parametrize("language", ["en", "tr"])
 def test_sample_file_imports(department, language):
     sample = department.head.request("GET", "/enrol/sample", headers={"Accept-Language": language})
-    preview = upload(department, sample.content)
+    preview = upload_roster(department, sample.content)
     assert (preview["rows"][0]["status"], preview["ignored_columns"]) == ("created", [])

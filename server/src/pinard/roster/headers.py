@@ -1,7 +1,7 @@
 """Recognises the header row of a roster, in English or Turkish."""
 
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 
 from pinard.internships.service import fold_code
@@ -77,13 +77,11 @@ def parse_header(line_number: int, cells: Sequence[str]) -> Header:
         name_index = index_by_column.get("full_name")
         if name_index is not None and fold_header(cells[name_index]) in ("name", "isim"):
             index_by_column["first_name"] = index_by_column.pop("full_name")
-    header = Header(line_number, cells, index_by_column)
-    require_columns(header)
-    return header
+    return Header(line_number, cells, index_by_column)
 
 
-def require_columns(header: Header) -> None:
-    columns = set(header.index_by_column)
+def require_columns(header: Header, defaulted_columns: Collection[str]) -> None:
+    columns = {*header.index_by_column, *defaulted_columns}
     if {"first_name", "last_name"} <= columns:
         columns.add("full_name")
     missing_columns = [column for column in REQUIRED_COLUMNS if column not in columns]

@@ -7,6 +7,7 @@ from pinard.roster import service
 from pinard.roster.parsing import parse_roster
 from pinard.roster.sample import SAMPLE_HEADER_BY_LANGUAGE, build_sample_row
 from pinard.roster.schemas import Roster, RosterRequest, RosterResponse
+from pinard.schemas import Code
 from pinard.users.roles import require_role
 
 router = APIRouter(prefix="/enrol", tags=["roster"])
@@ -23,12 +24,19 @@ def enrol_students(
 
 @router.post("/csv")
 def enrol_from_file(
-    file: UploadFile, caller: CallerDependency, dry_run: bool = False
+    file: UploadFile,
+    caller: CallerDependency,
+    dry_run: bool = False,
+    default_internship_code: Code | None = None,
 ) -> RosterResponse:
-    """Import a delimited text file or an .xlsx workbook. Its name and media type are ignored."""
+    """Import a delimited text file or an .xlsx workbook. Its name and media type are ignored.
+
+    `default_internship_code` applies to each row that has no internship code.
+    """
     with caller.begin() as transaction:
         require_role(transaction, "head")
-        return service.enrol_students(transaction, parse_roster(file.file.read()), dry_run=dry_run)
+        roster = parse_roster(file.file.read(), default_internship_code)
+        return service.enrol_students(transaction, roster, dry_run=dry_run)
 
 
 @router.get("/sample", response_class=StreamingResponse, responses=CSV_RESPONSES)

@@ -55,7 +55,7 @@ test('a screenshot that is queued offline survives a reload and reaches the head
   await student.context().setOffline(false);
   await expectText(student, 'Open');
 
-  const head = await openApp(department.head, { path: 'problems' });
+  const head = await openApp(department.head, { path: 'reports/problems' });
   await press(head, /Elif Kaya/);
   const image = getScreen(head).getByAltText('Screenshot');
   await expect(image).toHaveJSProperty('naturalWidth', student.viewportSize()?.width);

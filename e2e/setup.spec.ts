@@ -86,7 +86,7 @@ test('an old submission keeps its field after the head edits the template', asyn
   openApp,
 }) => {
   const submission = await department.submit();
-  const path = `internships/${department.internship.id}`;
+  const path = `setup/internships/${department.internship.id}`;
   const head = await openApp(department.head, { path, isWide: true });
   await press(head, /Birth record/);
   await press(head, /^Birth weight/);
@@ -104,7 +104,7 @@ test('an old submission keeps its field after the head edits the template', asyn
 });
 
 test('the sidebar asks before it leaves unsaved edits', async ({ department, openApp }) => {
-  const path = `internships/${department.internship.id}/form`;
+  const path = `setup/internships/${department.internship.id}/form`;
   const head = await openApp(department.head, { path, isWide: true });
   await typeInto(head, 'Form title', 'Postnatal visit');
   await openTab(head, 'People');
@@ -113,7 +113,9 @@ test('the sidebar asks before it leaves unsaved edits', async ({ department, ope
 });
 
 test('the Back button of the browser keeps unsaved edits', async ({ department, openApp }) => {
-  const head = await openApp(department.head, { path: `internships/${department.internship.id}` });
+  const head = await openApp(department.head, {
+    path: `setup/internships/${department.internship.id}`,
+  });
   await press(head, 'Add a form');
   await typeInto(head, 'Form title', 'Postnatal visit');
   await head.goBack();
@@ -122,7 +124,9 @@ test('the Back button of the browser keeps unsaved edits', async ({ department, 
 });
 
 test('a copy of an internship has its form and its goal', async ({ department, openApp }) => {
-  const head = await openApp(department.head, { path: `internships/${department.internship.id}` });
+  const head = await openApp(department.head, {
+    path: `setup/internships/${department.internship.id}`,
+  });
   await press(head, 'Copy to new dates');
   await fillInternship(head, 'ebe-402');
   await press(head, 'Save');
@@ -131,4 +135,19 @@ test('a copy of an internship has its form and its goal', async ({ department, o
   await press(head, 'Save');
   await expectText(head, '0 students enrolled');
   await expect(getScreen(head)).toContainText(/EBE-502.*Birth record.*Births/);
+});
+
+test('a class rolls over to the next term with its consultant', async ({ department, openApp }) => {
+  const path = `setup/internships/${department.internship.id}`;
+  const head = await openApp(department.head, { path, isWide: true });
+  await press(head, 'Close internship');
+  await head.getByRole('dialog').getByRole('button', { name: 'Close internship' }).click();
+  await expectText(head, 'Ended');
+  await press(head, 'Copy to new dates');
+  await fillInternship(head, 'EBE-502');
+  await press(head, 'Save');
+  await press(head, /Enrol from another internship/);
+  await press(head, 'Enrol 1 student');
+  await press(head, /1 student enrolled/);
+  await expectText(head, 'EBE-502 · Ayşe Arslan');
 });

@@ -48,11 +48,11 @@ export const scenes: Scene[] = [
     path: async (account) => `forms/${await findLabourId(account)}`,
     prepare: (context) => scrollToText(context, 'Dilatation (cm)'),
   },
-  { name: 'graduation-report', role: 'head', path: 'graduation', hasStates: true },
+  { name: 'graduation-report', role: 'head', path: 'reports/graduation', hasStates: true },
   {
     name: 'student-graduation',
     role: 'head',
-    path: 'graduation',
+    path: 'reports/graduation',
     async prepare(context) {
       await press(context.page, /Elif Kaya/);
       await scrollToText(context, context.text.priorCredit.title);
@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
   {
     name: 'prior-credit-sheet',
     role: 'head',
-    path: 'graduation',
+    path: 'reports/graduation',
     async prepare({ page, text }) {
       await press(page, /Elif Kaya/);
       await press(page, text.priorCredit.add);
@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
     role: 'head',
     async path({ api }) {
       const { items } = await api.get<Page<Template>>('/templates');
-      return `internships/${items.find((item) => item.preset_key === 'labour')?.internship_id}`;
+      return `setup/internships/${items.find((item) => item.preset_key === 'labour')?.internship_id}`;
     },
     async prepare({ page }) {
       await press(page, /Labour follow-up/);
@@ -91,17 +91,18 @@ export const scenes: Scene[] = [
       }
     },
   },
-  { name: 'requirements', role: 'head', path: 'requirements', hasStates: true },
+  { name: 'requirements', role: 'head', path: 'setup/requirements', hasStates: true },
   {
     name: 'requirement-sheet',
     role: 'head',
-    path: 'requirements',
+    path: 'setup/requirements',
     prepare: ({ page }) => press(page, /^Births conducted/),
   },
   {
     name: 'starter-pack',
     role: 'head',
-    path: async (account) => `starter-pack/${await findFirstId(account, '/internships')}`,
+    path: async (account) =>
+      `setup/internships/${await findFirstId(account, '/internships')}/starter-pack`,
     prepare: ({ page }) => page.getByRole('checkbox').first().click(),
   },
 ];

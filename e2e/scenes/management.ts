@@ -18,7 +18,8 @@ function findInternship(account: Account) {
 }
 
 function buildInternshipPath(suffix = '') {
-  return async (account: Account) => `internships/${(await findInternship(account)).id}${suffix}`;
+  return async (account: Account) =>
+    `setup/internships/${(await findInternship(account)).id}${suffix}`;
 }
 
 function buildPersonPath(email: string, suffix = '') {
@@ -35,12 +36,12 @@ async function getBuilderPath(account: Account) {
     `/templates?internship_id=${id}`,
     (item) => item.fields.some(({ unit }) => unit === 'g') && item.goal_rules.length > 1,
   );
-  return `internships/${id}/form?templateId=${template.id}`;
+  return `setup/internships/${id}/form?templateId=${template.id}`;
 }
 
 async function getProblemPath(account: Account) {
   const hasImage = (report: Schemas['ProblemReportResponse']) => report.image_path;
-  return `problems/${(await findItem(account, '/problem-reports', hasImage)).id}`;
+  return `reports/problems/${(await findItem(account, '/problem-reports', hasImage)).id}`;
 }
 
 function pressFirst(page: BrowserPage, name: string) {
@@ -60,6 +61,12 @@ async function previewRoster({ page, text }: SceneContext) {
   await page.getByText(text.roster.preview.valid).waitFor();
 }
 
+async function chooseInvalidRoster({ page, text }: SceneContext) {
+  const file = Buffer.from('Contact,full_name\nada@example.edu,Ada Yılmaz');
+  await chooseFile(page, text.roster.choose, 'year-4-spring.csv', file);
+  await page.getByText(text.roster.previewFailed).waitFor();
+}
+
 async function selectStudents({ page, text }: SceneContext) {
   await press(page, text.people.assign.select);
   await page.getByRole('checkbox').first().click();
@@ -73,6 +80,7 @@ const headScenes: Omit<Scene, 'role'>[] = [
     path: 'people',
     prepare: ({ page, text }) => press(page, text.people.add.title),
   },
+  { name: 'people-staff', path: 'people?filter=staff' },
   { name: 'people-select', path: 'people', prepare: selectStudents },
   { name: 'person-student', path: buildPersonPath('elif@example.edu') },
   {
@@ -86,11 +94,22 @@ const headScenes: Omit<Scene, 'role'>[] = [
     path: buildPersonPath('ayse@example.edu'),
     prepare: ({ page, text }) => press(page, text.people.transfer.action),
   },
+  {
+    name: 'person-deactivate',
+    path: buildPersonPath('ayse@example.edu'),
+    prepare: ({ page, text }) => press(page, text.people.deactivate.action),
+  },
+  {
+    name: 'person-withdraw',
+    path: buildPersonPath('elif@example.edu'),
+    prepare: ({ page, text }) => press(page, text.people.withdraw.action),
+  },
   { name: 'person-edit', path: buildPersonPath('elif@example.edu', '/edit') },
   { name: 'person-new-staff', path: 'people/new-staff' },
   { name: 'person-new-student', path: 'people/enrol' },
   { name: 'roster', path: 'people/import' },
   { name: 'roster-preview', path: 'people/import', prepare: previewRoster },
+  { name: 'roster-refused', path: 'people/import', prepare: chooseInvalidRoster },
   { name: 'setup', path: 'setup', hasStates: true },
   {
     name: 'setup-courses',
@@ -98,9 +117,14 @@ const headScenes: Omit<Scene, 'role'>[] = [
     prepare: ({ page, text }) =>
       page.getByRole('radio', { name: text.setup.lists.courses.title }).click(),
   },
-  { name: 'setup-course-form', path: 'setup/course' },
-  { name: 'setup-internship-form', path: 'setup/internship' },
+  { name: 'setup-course-form', path: 'setup/course-form' },
+  { name: 'setup-internship-form', path: 'setup/internship-form' },
   { name: 'setup-internship', path: buildInternshipPath() },
+  {
+    name: 'setup-copy',
+    path: buildInternshipPath(),
+    prepare: ({ page, text }) => press(page, text.setup.internship.titles.copy),
+  },
   {
     name: 'setup-close',
     path: buildInternshipPath(),
@@ -117,6 +141,7 @@ const headScenes: Omit<Scene, 'role'>[] = [
     path: getBuilderPath,
     prepare: ({ page, text }) => pressFirst(page, `${text.builder.types.choice.name} ·`),
   },
+  { name: 'builder-new', path: buildInternshipPath('/form') },
   {
     name: 'builder-field-types',
     path: buildInternshipPath('/form'),
@@ -127,13 +152,13 @@ const headScenes: Omit<Scene, 'role'>[] = [
     path: getBuilderPath,
     prepare: ({ page, text }) => press(page, text.builder.rule.add),
   },
-  { name: 'audit', path: 'audit', hasStates: true },
+  { name: 'audit', path: 'reports/audit', hasStates: true },
   {
     name: 'audit-filter',
-    path: 'audit',
+    path: 'reports/audit',
     prepare: ({ page, text }) => press(page, text.audit.filter.title),
   },
-  { name: 'problem-inbox', path: 'problems', hasStates: true },
+  { name: 'problem-inbox', path: 'reports/problems', hasStates: true },
   { name: 'problem-detail', path: getProblemPath },
 ];
 

@@ -40,7 +40,12 @@ export function assignConsultant(
 
 export function transferEnrollments(
   api: Api,
-  body: Schemas['TransferRequest'],
+  fromConsultantId: string,
+  toConsultantId: string,
 ): Promise<Assignment> {
+  const body: Schemas['TransferRequest'] = {
+    from_consultant_id: fromConsultantId,
+    to_consultant_id: toConsultantId,
+  };
   return api.post('/enrollments/transfer', body);
 }

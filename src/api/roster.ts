@@ -1,6 +1,6 @@
 import type { Api } from './Api';
 import { postMultipart, type FilePart } from './multipart';
-import type { Schemas } from './types';
+import type { QueryParameters, Schemas } from './types';
 
 export function enrolRows(
   api: Api,
@@ -12,7 +12,7 @@ export function enrolRows(
 export function enrolFromFile(
   api: Api,
   file: FilePart,
-  { isDryRun }: { isDryRun: boolean },
+  query: QueryParameters<'enrol_from_file'>,
 ): Promise<Schemas['RosterResponse']> {
-  return postMultipart(api, '/enrol/csv', { file }, { dry_run: isDryRun });
+  return postMultipart(api, '/enrol/csv', { file }, query);
 }

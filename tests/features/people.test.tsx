@@ -84,10 +84,62 @@ test('all students of a consultant move to another', async () => {
   await press(/^Staff/, 'radio');
   await openPerson(/Ayşe Arslan/);
   await press('Move all students');
-  await pickOption('Consultant', successor.profile.id);
+  await pickOption('New consultant', successor.profile.id);
   await press('Move');
   await expectText('No students assigned');
   expect(await listEnrollments()).toMatchObject([{ consultant_name: 'Meryem Çelik' }]);
+});
+
+describe('deactivating a consultant who has a pending form', () => {
+  let successorId: string;
+
+  beforeEach(async () => {
+    successorId = (await createConsultant(department.head, 'Meryem Çelik')).profile.id;
+    await department.submit();
+  });
+
+  async function startDeactivation() {
+    await openPeople();
+    await press(/^Staff/, 'radio');
+    await openPerson(/Ayşe Arslan/);
+    await expectText('1 form waiting');
+    await press('Deactivate');
+  }
+
+  test('moves her students to the chosen consultant', async () => {
+    await startDeactivation();
+    await pickOption('New consultant', successorId);
+    await press('Move and deactivate');
+    await expectText('Deactivated. This person cannot sign in.');
+    expect(await listEnrollments()).toMatchObject([{ consultant_id: successorId }]);
+  });
+
+  test('shows what remains when no consultant is chosen', async () => {
+    await startDeactivation();
+    await press('Deactivate without moving');
+    await expectText('A new consultant is needed');
+    await expectText(/^1 student.*1 form waiting$/);
+  });
+
+  test('offers the move after her internship is closed', async () => {
+    await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+    await startDeactivation();
+    expect(await screen.findByRole('button', { name: 'Deactivate without moving' })).toBeEnabled();
+  });
+});
+
+test('a head is not offered her own deactivation', async () => {
+  await openPeople();
+  await press(/^Staff/, 'radio');
+  await press(new RegExp(department.head.profile.full_name));
+  await expectText('No students assigned');
+  expect(screen.queryByRole('button', { name: 'Deactivate' })).toBeNull();
+});
+
+test('the page of a student offers her logbook', async () => {
+  await openPeople();
+  await openPerson(/Elif Kaya/);
+  expect(screen.getByRole('button', { name: 'PDF in Turkish' })).toBeEnabled();
 });
 
 test('the audit log names the new consultant of a student', async () => {

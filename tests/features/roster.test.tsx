@@ -16,13 +16,17 @@ beforeEach(async () => {
   department = await createDepartment();
 });
 
-async function chooseRoster(lines: string[], mimeType = 'text/csv') {
+async function launchAppWithFile(lines: string[], mimeType = 'text/csv') {
   const uri = 'file:///cache/roster';
   const bytes = Buffer.from(lines.join('\r\n'));
   bytesByUri.set(uri, bytes);
   const asset = { uri, name: 'öğrenciler.csv', mimeType, size: bytes.length, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
   enableNativeUploads((await launchAppAs(department.head)).network);
+}
+
+async function chooseRoster(lines: string[], mimeType?: string) {
+  await launchAppWithFile(lines, mimeType);
   await openTab('People');
   await press('Add people');
   await press(/Enrol from a file/);
@@ -48,6 +52,17 @@ test('a CSV that Android reports with another media type can be picked', async (
   await chooseRoster([HEADER, `${buildEmail('ece')},Ece,1,EBE-402`], 'application/vnd.ms-excel');
   await expectText('Ready to enrol');
   expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type: '*/*' }));
+});
+
+test('a list without internship codes is enrolled in the internship that is open', async () => {
+  await launchAppWithFile(['email,full_name,student_number', `${buildEmail('ece')},Ece Tan,1`]);
+  await openTab('Setup');
+  await press(/EBE-402/);
+  await press(/Enrol from a file/);
+  await press('Choose a file');
+  await press('Enrol 1 student');
+  await press('Done');
+  await expectText('2 students enrolled');
 });
 
 test('an unknown header is named', async () => {

@@ -47,8 +47,12 @@ export function listActiveEnrollments(person: Person): PersonEnrollment[] {
   return person.enrollments.filter(({ status }) => status === 'active');
 }
 
+export function countStudents(enrollments: Enrollment[]): number {
+  return new Set(enrollments.map(({ student_id }) => student_id)).size;
+}
+
 export function countActiveStudents(consultant: Person): number {
-  return new Set(listActiveEnrollments(consultant).map(({ student_id }) => student_id)).size;
+  return countStudents(listActiveEnrollments(consultant));
 }
 
 interface EnrollmentCopyOptions {

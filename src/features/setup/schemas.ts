@@ -8,7 +8,7 @@ import {
   MAX_CODE_LENGTH,
 } from '@/domain/inputSchemas';
 
-const MAX_TARGET_COUNT = 500;
+import { MAX_GOAL_TARGET } from './limits';
 
 export interface CourseValues {
   code: string;
@@ -82,7 +82,7 @@ export function buildInternshipSchema(
 export function buildGoalSchema(t: TFunction): Schema<GoalValues<string>, GoalValues<number>> {
   return z.object({
     title: buildTextSchema(t),
-    target_count: buildIntegerSchema(t, 1, MAX_TARGET_COUNT),
+    target_count: buildIntegerSchema(t, 1, MAX_GOAL_TARGET),
     requirement_id: z.nullable(z.string()),
     active: z.boolean(),
   });

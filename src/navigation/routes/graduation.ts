@@ -15,19 +15,19 @@ const importScreens = (): Promise<typeof import('@/features/graduation/screens')
 export const routes: RouteDefinition[] = [
   {
     name: 'Requirements',
-    path: 'requirements',
+    path: 'setup/requirements',
     roles: ['head'],
     component: loadScreen(importScreens, 'RequirementsScreen'),
   },
   {
     name: 'GraduationReport',
-    path: 'graduation',
+    path: 'reports/graduation',
     roles: ['head'],
     component: loadScreen(importScreens, 'GraduationReportScreen'),
   },
   {
     name: 'StarterPack',
-    path: 'starter-pack/:internshipId',
+    path: 'setup/internships/:internshipId/starter-pack',
     roles: ['head'],
     component: loadScreen(importScreens, 'StarterPackScreen'),
   },

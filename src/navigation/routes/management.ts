@@ -22,7 +22,7 @@ declare module '../types' {
     PersonForm: { userId: string };
     StaffForm: undefined;
     StudentForm: { userId?: string; internshipId?: string } | undefined;
-    RosterImport: undefined;
+    RosterImport: { internshipCode?: string } | undefined;
     AuditLog: { actorId?: string } | undefined;
     ProblemInbox: undefined;
     ProblemDetail: { reportId: string };
@@ -78,22 +78,31 @@ export const tabs: TabDefinition[] = [
 ];
 
 export const routes: RouteDefinition[] = [
-  { name: 'CourseForm', ...defineHeadScreen('setup/course', 'CourseFormScreen') },
-  { name: 'InternshipForm', ...defineHeadScreen('setup/internship', 'InternshipFormScreen') },
-  { name: 'Internship', ...defineHeadScreen('internships/:internshipId', 'InternshipScreen') },
-  { name: 'GoalForm', ...defineHeadScreen('internships/:internshipId/goal', 'GoalFormScreen') },
+  { name: 'CourseForm', ...defineHeadScreen('setup/course-form', 'CourseFormScreen') },
+  { name: 'InternshipForm', ...defineHeadScreen('setup/internship-form', 'InternshipFormScreen') },
+  {
+    name: 'Internship',
+    ...defineHeadScreen('setup/internships/:internshipId', 'InternshipScreen'),
+  },
+  {
+    name: 'GoalForm',
+    ...defineHeadScreen('setup/internships/:internshipId/goal', 'GoalFormScreen'),
+  },
   {
     name: 'TemplateBuilder',
-    ...defineHeadScreen('internships/:internshipId/form', 'TemplateBuilderScreen'),
+    ...defineHeadScreen('setup/internships/:internshipId/form', 'TemplateBuilderScreen'),
   },
   { name: 'StaffForm', ...defineHeadScreen('people/new-staff', 'StaffFormScreen') },
   { name: 'StudentForm', ...defineHeadScreen('people/enrol', 'StudentFormScreen') },
   { name: 'RosterImport', ...defineHeadScreen('people/import', 'RosterImportScreen') },
   { name: 'Person', ...defineHeadScreen('people/:userId', 'PersonScreen') },
   { name: 'PersonForm', ...defineHeadScreen('people/:userId/edit', 'PersonFormScreen') },
-  { name: 'AuditLog', ...defineHeadScreen('audit', 'AuditLogScreen') },
-  { name: 'ProblemInbox', ...defineHeadScreen('problems', 'ProblemInboxScreen') },
-  { name: 'ProblemDetail', ...defineHeadScreen('problems/:reportId', 'ProblemDetailScreen') },
+  { name: 'AuditLog', ...defineHeadScreen('reports/audit', 'AuditLogScreen') },
+  { name: 'ProblemInbox', ...defineHeadScreen('reports/problems', 'ProblemInboxScreen') },
+  {
+    name: 'ProblemDetail',
+    ...defineHeadScreen('reports/problems/:reportId', 'ProblemDetailScreen'),
+  },
   {
     name: 'ProblemReportForm',
     path: 'help/report',

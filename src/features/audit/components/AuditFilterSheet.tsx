@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useUsers } from '@/features/people/hooks/useDirectory';
+import { useDirectoryUsers } from '@/features/people/hooks/useDirectory';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import type { AuditFilter } from '../hooks/useAuditEvents';
@@ -22,7 +22,7 @@ export function AuditFilterSheet(props: AuditFilterSheetProps): ReactElement {
   const { filter, onChange, onClose } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const users = useUsers().data ?? [];
+  const users = useDirectoryUsers().data ?? [];
 
   function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
     const options = (Object.keys(labels) as Value[]).map((value) => ({

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useConfirmation } from '@/components/feedback/Confirmation';
 import { Button } from '@/components/ui/Button';
@@ -7,13 +8,15 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/domain/text';
+import { describeInternship } from '@/features/setup/internshipText';
+import { isInternshipOpen } from '@/features/setup/phases';
 import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme';
 
 import { describeConsultant } from '../consultantText';
 import type { PersonEnrollment } from '../directory';
 import { useEnrollmentStatusUpdate } from '../hooks/usePeopleMutations';
-import { AssignmentSheet } from './ConsultantSheets';
+import { AssignmentSheet } from './AssignmentSheet';
 
 const APPEARANCE_BY_STATUS = {
   active: { tone: 'info', icon: 'play' },
@@ -29,6 +32,9 @@ export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment })
   const update = useEnrollmentStatusUpdate(enrollment.id);
   const [isAssigning, setIsAssigning] = useState(false);
   const closeSheet = (): void => setIsAssigning(false);
+  // A completed enrollment accepts late uploads already, so only an open internship needs it active.
+  const canChangeStatus =
+    status !== 'completed' || (internship && isInternshipOpen(internship, formatter.getToday()));
 
   async function withdrawEnrollment(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -44,7 +50,7 @@ export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment })
     <Card>
       <Row align="flex-start">
         <Column gap="none" shouldFill>
-          <Text variant="strong">{joinDetails(internship?.code, internship?.site_name)}</Text>
+          <Text variant="strong">{internship && describeInternship(internship)}</Text>
           <Text variant="caption" color="textSecondary">
             {internship && formatter.formatDateRange(internship.start_date, internship.end_date)}
           </Text>
@@ -56,18 +62,20 @@ export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment })
         </Column>
         <Pill label={t(`people.enrollmentStatus.${status}`)} {...APPEARANCE_BY_STATUS[status]} />
       </Row>
-      <Row shouldWrap justify="space-between" gap="none">
+      <Row shouldWrap justify="space-between" gap="none" style={styles.actions}>
         <Button
           variant="link"
           label={t(consultantName ? 'people.assign.change' : 'people.assign.action')}
           onPress={() => setIsAssigning(true)}
         />
-        <Button
-          variant="link"
-          label={t(status === 'active' ? 'people.withdraw.action' : 'people.withdraw.undo')}
-          isLoading={update.isPending}
-          onPress={status === 'active' ? withdrawEnrollment : () => update.mutate('active')}
-        />
+        {canChangeStatus && (
+          <Button
+            variant="link"
+            label={t(status === 'active' ? 'people.withdraw.action' : 'people.withdraw.undo')}
+            isLoading={update.isPending}
+            onPress={status === 'active' ? withdrawEnrollment : () => update.mutate('active')}
+          />
+        )}
       </Row>
       {isAssigning && (
         <AssignmentSheet enrollments={[enrollment]} onAssigned={closeSheet} onClose={closeSheet} />
@@ -75,3 +83,7 @@ export function EnrollmentCard({ enrollment }: { enrollment: PersonEnrollment })
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: -spacing.xs, marginVertical: -spacing.md },
+});

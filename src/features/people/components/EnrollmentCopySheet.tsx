@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { joinDetails } from '@/domain/text';
+import { describeInternship } from '@/features/setup/internshipText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { buildCopiedRosterRows, type Directory } from '../directory';
@@ -42,10 +42,7 @@ function EnrollmentCopyForm(props: EnrollmentCopySheetProps & Directory): ReactE
       <SelectField
         label={t('people.copy.source')}
         hint={t(sourceId && rows.length === 0 ? 'people.copy.nobody' : 'people.copy.hint')}
-        options={sources.map(({ id, code, site_name }) => ({
-          value: id,
-          label: joinDetails(code, site_name),
-        }))}
+        options={sources.map((row) => ({ value: row.id, label: describeInternship(row) }))}
         value={sourceId}
         onChange={setSourceId}
       />
@@ -71,7 +68,7 @@ export function EnrollmentCopySheet(props: EnrollmentCopySheetProps): ReactEleme
   return (
     <Sheet
       title={t('people.copy.title')}
-      subtitle={joinDetails(props.target.code, props.target.site_name)}
+      subtitle={describeInternship(props.target)}
       isOpen
       onClose={props.onClose}
     >

@@ -9,13 +9,25 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 
 import { describeConsultant } from '../consultantText';
-import { countActiveStudents, listActiveEnrollments, type Person } from '../directory';
+import {
+  countActiveStudents,
+  listActiveEnrollments,
+  type PeopleFilter,
+  type Person,
+} from '../directory';
+
+const DETAIL_TITLE_BY_FILTER = {
+  students: 'people.studentNumber',
+  unassigned: 'people.studentNumber',
+  staff: 'people.role',
+  deactivated: 'people.numberOrRole',
+} as const;
 
 function AssignmentText({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const enrollments = listActiveEnrollments(person);
   const isStudent = person.role === 'student';
-  const isUnassigned = isStudent && enrollments.some((entry) => !entry.hasActiveConsultant);
+  const isUnassigned = enrollments.some((entry) => !entry.hasActiveConsultant);
   const lines = enrollments.map((enrollment) =>
     joinDetails(enrollment.internship?.code, describeConsultant(t, enrollment)),
   );
@@ -30,6 +42,7 @@ function AssignmentText({ person }: { person: Person }): ReactElement {
 
 interface PeopleListProps {
   people: Person[];
+  filter: PeopleFilter;
   /** Null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   header: ReactNode;
@@ -39,7 +52,7 @@ interface PeopleListProps {
 }
 
 export function PeopleList(props: PeopleListProps): ReactElement {
-  const { people, selectedIds, onPress, ...listProps } = props;
+  const { people, filter, selectedIds, onPress, ...listProps } = props;
   const { t } = useTranslation();
   const getDetail = (person: Person): string =>
     person.student_number ?? t(`common.roles.${person.role}`);
@@ -59,7 +72,7 @@ export function PeopleList(props: PeopleListProps): ReactElement {
           </>
         ),
       },
-      { title: t('people.numberOrRole'), weight: 1.2, renderCell: getDetail },
+      { title: t(DETAIL_TITLE_BY_FILTER[filter]), weight: 1.2, renderCell: getDetail },
       { title: t('common.email'), weight: 2, renderCell: ({ email }: Person) => email },
       {
         title: t('people.assignment'),

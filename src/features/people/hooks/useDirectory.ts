@@ -9,7 +9,7 @@ import { useSession } from '@/providers/sessionContext';
 
 import { buildDirectory, filterPeople, type Directory, type Person, type User } from '../directory';
 
-export function useUsers(): UseQueryResult<User[]> {
+export function useDirectoryUsers(): UseQueryResult<User[]> {
   const { api } = useSession();
   return useQuery({ queryKey: ['directory', 'users'], queryFn: () => listUsers(api) });
 }

@@ -52,6 +52,22 @@ export function useConsultantAssignment(): ApiMutation<Schemas['AssignmentReques
   return useApiMutation(requests.assignConsultant, INLINE_ERROR);
 }
 
-export function useEnrollmentTransfer(): ApiMutation<Schemas['TransferRequest'], Assignment> {
-  return useApiMutation(requests.transferEnrollments, INLINE_ERROR);
+/** The variable is the id of the new consultant. */
+export function useEnrollmentTransfer(consultantId: string): ApiMutation<string, Assignment> {
+  return useApiMutation(
+    (api, successorId) => requests.transferEnrollments(api, consultantId, successorId),
+    INLINE_ERROR,
+  );
+}
+
+/** The variable is the id of the new consultant. Null leaves the enrollments as they are. */
+export function useConsultantDeactivation(consultantId: string): ApiMutation<string | null, User> {
+  const { t } = useTranslation();
+  return useApiMutation(
+    async (api, successorId) => {
+      if (successorId) await requests.transferEnrollments(api, consultantId, successorId);
+      return requests.updateUser(api, consultantId, { active: false });
+    },
+    { ...INLINE_ERROR, successMessage: t('validation.saved') },
+  );
 }

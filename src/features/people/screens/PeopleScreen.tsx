@@ -12,7 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps, TabParamList } from '@/navigation/types';
 
 import { AddPeopleSheet } from '../components/AddPeopleSheet';
-import { AssignmentSheet } from '../components/ConsultantSheets';
+import { AssignmentSheet } from '../components/AssignmentSheet';
 import { PeopleFilters } from '../components/PeopleFilters';
 import { PeopleList } from '../components/PeopleList';
 import { filterPeople, listActiveEnrollments, type PeopleQuery, type Person } from '../directory';
@@ -99,6 +99,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
           <PeopleList
             people={selectedIds ? assignable : matches}
             selectedIds={selectedIds}
+            filter={filter}
             onPress={handlePress}
             onRefresh={directory.refetch}
             header={

@@ -11,7 +11,7 @@ import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Card } from '@/components/ui/Card';
-import { joinDetails } from '@/domain/text';
+import { describeInternship } from '@/features/setup/internshipText';
 import { isInternshipOpen } from '@/features/setup/phases';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
@@ -76,10 +76,7 @@ function StudentForm({ student, internships, internshipId }: StudentFormProps): 
           control={control}
           name="internship_code"
           label={t('setup.internship.title')}
-          options={internships.map(({ code, site_name }) => ({
-            value: code,
-            label: joinDetails(code, site_name),
-          }))}
+          options={internships.map((row) => ({ value: row.code, label: describeInternship(row) }))}
         />
         <ControlledSelectField
           control={control}

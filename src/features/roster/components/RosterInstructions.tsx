@@ -8,22 +8,28 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFileExport } from '@/hooks/useFileExport';
 
-const COLUMN_GROUPS = [
-  {
-    name: 'required',
-    tone: 'info',
-    columns: ['email', 'full_name', 'student_number', 'internship_code'],
-  },
-  { name: 'optional', tone: 'neutral', columns: ['consultant_email', 'graduation_year'] },
+// The required columns come first. `internship_code` is last of them, because it can be optional.
+const COLUMNS = [
+  'email',
+  'full_name',
+  'student_number',
+  'internship_code',
+  'consultant_email',
+  'graduation_year',
 ] as const;
 
-export function RosterInstructions(): ReactElement {
+export function RosterInstructions(props: { hasDefaultInternship: boolean }): ReactElement {
   const { t } = useTranslation();
   const { exportFile, isExporting } = useFileExport();
+  const requiredCount = COLUMNS.indexOf('internship_code') + (props.hasDefaultInternship ? 0 : 1);
+  const columnGroups = [
+    { name: 'required', tone: 'info', columns: COLUMNS.slice(0, requiredCount) },
+    { name: 'optional', tone: 'neutral', columns: COLUMNS.slice(requiredCount) },
+  ] as const;
   return (
     <Card title={t('roster.instructions.title')}>
       <Text color="textSecondary">{t('roster.instructions.message')}</Text>
-      {COLUMN_GROUPS.map(({ name, tone, columns }) => [
+      {columnGroups.map(({ name, tone, columns }) => [
         <Text key="title" variant="label">
           {t(`roster.instructions.${name}`)}
         </Text>,

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import type { Roster, RosterRow } from '../hooks/useRosterImport';
+import { countEnrolledStudents, listRows, type Roster, type RosterRow } from '../rosterRows';
 
 const TONE_BY_STATUS = {
   created: 'success',
@@ -25,15 +25,6 @@ const TILES = [
   { status: 'enrolled', icon: 'people' },
   { status: 'error', icon: 'alert' },
 ] as const;
-
-export function listRows(roster: Roster, ...statuses: RosterRow['status'][]): RosterRow[] {
-  return roster.rows.filter(({ status }) => statuses.includes(status));
-}
-
-/** A student with two internships has two rows. */
-export function countEnrolledStudents(roster: Roster): number {
-  return new Set(listRows(roster, 'created', 'enrolled').map(({ email }) => email)).size;
-}
 
 function PreviewRow({ row }: { row: RosterRow }): ReactElement {
   const { t } = useTranslation();

@@ -3,15 +3,13 @@ import { useState } from 'react';
 
 import { ApiError } from '@/api/ApiError';
 import { enrolFromFile } from '@/api/roster';
-import type { Schemas } from '@/api/types';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { pickDocument, type PickedDocument } from '@/platform/pickDocument';
 import { useSession } from '@/providers/sessionContext';
 
-const MAX_FILE_MEGABYTES = 2;
+import type { Roster } from '../rosterRows';
 
-export type Roster = Schemas['RosterResponse'];
-export type RosterRow = Schemas['RosterRowResult'];
+const MAX_FILE_MEGABYTES = 2;
 
 export interface RosterImport {
   fileName: string | undefined;
@@ -25,11 +23,13 @@ export interface RosterImport {
   confirmImport: () => void;
 }
 
-export function useRosterImport(): RosterImport {
+/** `defaultInternshipCode` applies to each row that has no internship code. */
+export function useRosterImport(defaultInternshipCode: string | null): RosterImport {
   const { api } = useSession();
   const [file, setFile] = useState<PickedDocument>();
+  const query = { default_internship_code: defaultInternshipCode };
   const importing = useApiMutation(
-    (_, { part }: PickedDocument) => enrolFromFile(api, part, { isDryRun: false }),
+    (_, { part }: PickedDocument) => enrolFromFile(api, part, query),
     { isErrorShownInline: true },
   );
   const preview = useMutation({
@@ -37,7 +37,7 @@ export function useRosterImport(): RosterImport {
       if (byteCount > MAX_FILE_MEGABYTES * 2 ** 20) {
         throw new ApiError('too_large', 413, { max_megabytes: MAX_FILE_MEGABYTES });
       }
-      return enrolFromFile(api, part, { isDryRun: true });
+      return enrolFromFile(api, part, { ...query, dry_run: true });
     },
   });
   const picking = useMutation({

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, toApiError } from '@/api/ApiError';
@@ -11,9 +11,11 @@ import { ButtonRow } from '@/components/ui/Stack';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { ScreenProps } from '@/navigation/types';
 
+import { DefaultInternshipCard } from '../components/DefaultInternshipCard';
 import { RosterInstructions } from '../components/RosterInstructions';
-import { countEnrolledStudents, RosterPreview } from '../components/RosterPreview';
+import { RosterPreview } from '../components/RosterPreview';
 import { useRosterImport } from '../hooks/useRosterImport';
+import { countEnrolledStudents } from '../rosterRows';
 
 /** Names the missing columns as the instructions below the message do. */
 function translateMissingColumns(t: TFunction, error: ApiError): ApiError {
@@ -22,10 +24,14 @@ function translateMissingColumns(t: TFunction, error: ApiError): ApiError {
   return new ApiError(error.code, error.status, { ...error.details, missing_columns });
 }
 
-export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>): ReactElement {
+export function RosterImportScreen({
+  route,
+  navigation,
+}: ScreenProps<'RosterImport'>): ReactElement {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
-  const rosterImport = useRosterImport();
+  const [internshipCode, setInternshipCode] = useState(route.params?.internshipCode ?? null);
+  const rosterImport = useRosterImport(internshipCode);
   const { roster, error, isImported, fileName } = rosterImport;
   const count = roster ? countEnrolledStudents(roster) : 0;
   const errorBanner = error ? (
@@ -71,7 +77,8 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>):
       ) : (
         <ScrollBody>
           {errorBanner}
-          <RosterInstructions />
+          <DefaultInternshipCard code={internshipCode} onChange={setInternshipCode} />
+          <RosterInstructions hasDefaultInternship={internshipCode !== null} />
           <Button
             variant="link"
             label={t('roster.addWithoutFile')}

@@ -42,7 +42,7 @@ export function StudentSection({ setup }: { setup: InternshipSetup }): ReactElem
           <ListRow
             leading={<IconTile name="document-attach" />}
             title={t('people.add.file')}
-            onPress={() => navigation.navigate('RosterImport')}
+            onPress={() => navigation.navigate('RosterImport', { internshipCode: internship.code })}
           />
         )}
         {internship.active && setup.hasOtherInternships && (

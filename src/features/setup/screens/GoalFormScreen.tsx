@@ -8,11 +8,11 @@ import { ControlledSwitch, ControlledTextField } from '@/components/composite/co
 import { FormScreen } from '@/components/layout/FormScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Card } from '@/components/ui/Card';
-import { joinDetails } from '@/domain/text';
 import { RequirementSelect } from '@/features/graduation/components/RequirementSelect';
 import type { ScreenProps } from '@/navigation/types';
 
 import { useGoalSave, useInternshipSetup } from '../hooks/useSetup';
+import { describeInternship } from '../internshipText';
 import { buildGoalSchema } from '../schemas';
 import type { Goal } from '../types';
 
@@ -32,7 +32,7 @@ function GoalForm({ internship, goal }: { internship: Internship; goal?: Goal })
   return (
     <FormScreen
       title={t(goal ? 'setup.goal.edit' : 'setup.goal.add')}
-      subtitle={joinDetails(internship.code, internship.site_name)}
+      subtitle={describeInternship(internship)}
       form={form}
       save={saving.mutateAsync}
     >

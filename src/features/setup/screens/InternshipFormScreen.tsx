@@ -25,6 +25,7 @@ import {
   useSetupOverview,
   type InternshipFormMode,
 } from '../hooks/useSetup';
+import { describeInternship } from '../internshipText';
 import { buildInternshipSchema, EMPTY_COURSE, type InternshipValues } from '../schemas';
 import type { Course } from '../types';
 
@@ -80,7 +81,7 @@ function InternshipForm(props: InternshipFormProps): ReactElement {
   return (
     <FormScreen
       title={t(`setup.internship.titles.${mode}`)}
-      subtitle={joinDetails(internship?.code, internship?.site_name)}
+      subtitle={internship && describeInternship(internship)}
       form={form}
       save={saveInternship}
       onSaved={onSaved}
@@ -107,6 +108,7 @@ function InternshipForm(props: InternshipFormProps): ReactElement {
           control={control}
           name="code"
           label={t('setup.internship.code')}
+          placeholder={t('setup.internship.examples.code')}
           hint={t('setup.internship.codeHint')}
           autoCapitalize="characters"
           autoCorrect={false}
@@ -116,8 +118,14 @@ function InternshipForm(props: InternshipFormProps): ReactElement {
             control={control}
             name="site_name"
             label={t('setup.internship.site')}
+            placeholder={t('setup.internship.examples.site')}
           />
-          <ControlledTextField control={control} name="unit" label={t('setup.internship.unit')} />
+          <ControlledTextField
+            control={control}
+            name="unit"
+            label={t('setup.internship.unit')}
+            placeholder={t('setup.internship.examples.unit')}
+          />
         </FieldRow>
         <FieldRow>
           <ControlledDateField

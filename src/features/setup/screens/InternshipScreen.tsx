@@ -1,83 +1,64 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/composite/ListRow';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Button } from '@/components/ui/Button';
-import { RowCard } from '@/components/ui/Card';
-import { ButtonRow } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { joinDetails } from '@/domain/text';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
+import { useIsWideLayout } from '@/theme';
 
-import { CloseInternshipSheet } from '../components/CloseInternshipSheet';
-import { GoalSection, TemplateSection } from '../components/InternshipContents';
-import { InternshipPhasePill } from '../components/InternshipPhasePill';
+import { GoalSection } from '../components/GoalSection';
+import { InternshipSummary } from '../components/InternshipSummary';
 import { StudentSection } from '../components/StudentSection';
-import { useInternshipSetup } from '../hooks/useSetup';
-import { getInternshipPhase } from '../phases';
+import { TemplateSection } from '../components/TemplateSection';
+import { useInternshipSetup, type InternshipSetup } from '../hooks/useSetup';
+
+function InternshipSections({ setup }: { setup: InternshipSetup }): ReactElement {
+  const isWide = useIsWideLayout();
+  const columns = (
+    <>
+      <Column shouldFill={isWide}>
+        <StudentSection setup={setup} />
+        <TemplateSection setup={setup} />
+      </Column>
+      <Column shouldFill={isWide}>
+        <GoalSection setup={setup} />
+      </Column>
+    </>
+  );
+  if (!isWide) return columns;
+  return (
+    <Row align="flex-start" gap="xl">
+      {columns}
+    </Row>
+  );
+}
 
 export function InternshipScreen({ route, navigation }: ScreenProps<'Internship'>): ReactElement {
   const { internshipId } = route.params;
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const query = useInternshipSetup(internshipId);
-  const [isClosing, setIsClosing] = useState(false);
-  const loaded = query.data?.internship;
-  const openForm = (mode: 'edit' | 'copy'): void =>
-    navigation.navigate('InternshipForm', { mode, internshipId });
-
+  const internship = query.data?.internship;
+  const openEditor = (): void =>
+    navigation.navigate('InternshipForm', { mode: 'edit', internshipId });
   return (
     <Screen
-      title={loaded?.code ?? t('setup.internship.title')}
-      subtitle={joinDetails(loaded?.site_name, loaded?.unit)}
+      title={internship?.code ?? t('setup.internship.title')}
+      subtitle={joinDetails(internship?.site_name, internship?.unit)}
       actions={
-        loaded && [{ icon: 'pencil', label: t('common.edit'), onPress: () => openForm('edit') }]
+        internship && [{ icon: 'create-outline', label: t('common.edit'), onPress: openEditor }]
       }
+      isFullWidth
     >
       <QueryBoundary query={query}>
-        {(setup) => {
-          const { internship, activeEnrollmentCount } = setup;
-          const today = formatter.getToday();
-          return (
-            <ScrollBody onRefresh={query.refetch}>
-              <RowCard>
-                <ListRow
-                  title={formatter.formatDateRange(internship.start_date, internship.end_date)}
-                  subtitle={t('setup.internship.lateUploads', {
-                    date: formatter.formatShortDate(internship.late_upload_until),
-                  })}
-                  trailing={<InternshipPhasePill phase={getInternshipPhase(internship, today)} />}
-                />
-              </RowCard>
-              <TemplateSection setup={setup} />
-              <GoalSection setup={setup} />
-              <StudentSection setup={setup} />
-              <ButtonRow>
-                <Button
-                  variant="outline"
-                  icon="copy-outline"
-                  label={t('setup.internship.titles.copy')}
-                  shouldGrow
-                  onPress={() => openForm('copy')}
-                />
-                {today >= internship.start_date && activeEnrollmentCount > 0 && (
-                  <Button
-                    variant="dangerOutline"
-                    label={t('setup.close.action')}
-                    shouldGrow
-                    onPress={() => setIsClosing(true)}
-                  />
-                )}
-              </ButtonRow>
-              {isClosing && (
-                <CloseInternshipSheet setup={setup} onClose={() => setIsClosing(false)} />
-              )}
-            </ScrollBody>
-          );
-        }}
+        {(setup) => (
+          <ScrollBody onRefresh={query.refetch}>
+            <InternshipSummary setup={setup} />
+            <InternshipSections setup={setup} />
+          </ScrollBody>
+        )}
       </QueryBoundary>
     </Screen>
   );

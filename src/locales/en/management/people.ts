@@ -44,6 +44,8 @@ export const people = {
   noStudentsAssigned: 'No students assigned',
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',
+  pendingCount_one: '{{count}} form waiting',
+  pendingCount_other: '{{count}} forms waiting',
   enrollmentStatus: {
     active: 'Active',
     completed: 'Completed',
@@ -80,6 +82,7 @@ export const people = {
   transfer: {
     action: 'Move all students',
     message: 'The students of {{name}} and their waiting forms go to the consultant you choose.',
+    successor: 'New consultant',
     confirm: 'Move',
     done_one: '{{count}} enrolment moved',
     done_other: '{{count}} enrolments moved',
@@ -95,8 +98,13 @@ export const people = {
     action: 'Deactivate',
     title: 'Deactivate {{name}}?',
     message: 'They can no longer sign in. Their records stay.',
-    hasStudents_one: '{{count}} student still needs another consultant.',
-    hasStudents_other: '{{count}} students still need another consultant.',
+    noSuccessor: 'Nobody yet',
+    withSuccessor: 'The students and their waiting forms go to the new consultant.',
+    withoutSuccessor:
+      'Until you choose a new consultant, only a head can review these students’ forms.',
+    confirmTransfer: 'Move and deactivate',
+    confirmWithoutTransfer: 'Deactivate without moving',
+    remaining: 'A new consultant is needed',
     notice: 'Deactivated. This person cannot sign in.',
     undo: 'Reactivate',
   },

@@ -18,6 +18,10 @@ export const roster = {
   noName: 'No name',
   ignoredColumns: 'Columns not used: {{columns}}',
   alreadyEnrolled: 'Already enrolled',
+  defaultInternship: {
+    none: 'As written in the file',
+    hint: 'If your list has no internship codes, choose the internship here.',
+  },
   status: {
     created: 'New',
     enrolled: 'Returning',

@@ -44,6 +44,8 @@ export const people = {
   noStudentsAssigned: 'Atanmış öğrenci yok',
   studentCount_one: '{{count}} öğrenci',
   studentCount_other: '{{count}} öğrenci',
+  pendingCount_one: '{{count}} bekleyen form',
+  pendingCount_other: '{{count}} bekleyen form',
   enrollmentStatus: {
     active: 'Etkin',
     completed: 'Tamamlandı',
@@ -78,9 +80,10 @@ export const people = {
     keepConsultants: 'Danışmanları aynı kalsın',
   },
   transfer: {
-    action: 'Tüm öğrencileri devret',
+    action: 'Öğrencileri devret',
     message:
       '{{name}} adlı danışmanın öğrencileri ve bekleyen formları seçtiğiniz danışmana geçer.',
+    successor: 'Yeni danışman',
     confirm: 'Devret',
     done_one: '{{count}} staj kaydı devredildi',
     done_other: '{{count}} staj kaydı devredildi',
@@ -96,8 +99,13 @@ export const people = {
     action: 'Pasifleştir',
     title: '{{name}} pasifleştirilsin mi?',
     message: 'Artık giriş yapamaz. Kayıtları saklanır.',
-    hasStudents_one: '{{count}} öğrencisine başka bir danışman atanmalı.',
-    hasStudents_other: '{{count}} öğrencisine başka bir danışman atanmalı.',
+    noSuccessor: 'Sonra seçeceğim',
+    withSuccessor: 'Öğrenciler ve bekleyen formları yeni danışmana geçer.',
+    withoutSuccessor:
+      'Yeni danışman seçilene kadar bu öğrencilerin formlarını yalnızca bölüm başkanı değerlendirebilir.',
+    confirmTransfer: 'Devret ve pasifleştir',
+    confirmWithoutTransfer: 'Devretmeden pasifleştir',
+    remaining: 'Yeni danışman atanmalı',
     notice: 'Pasif. Bu kişi giriş yapamaz.',
     undo: 'Yeniden etkinleştir',
   },

@@ -18,6 +18,10 @@ export const roster = {
   noName: 'Ad yok',
   ignoredColumns: 'Kullanılmayan sütunlar: {{columns}}',
   alreadyEnrolled: 'Zaten kayıtlı',
+  defaultInternship: {
+    none: 'Dosyada yazıldığı gibi',
+    hint: 'Listenizde staj kodu yoksa stajı buradan seçin.',
+  },
   status: {
     created: 'Yeni',
     enrolled: 'Mevcut',

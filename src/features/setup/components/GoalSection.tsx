@@ -7,19 +7,15 @@ import { SectionHeading } from '@/components/composite/SectionHeading';
 import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/domain/text';
-import { useFormatter } from '@/hooks/useFormatter';
 
 import type { InternshipSetup } from '../hooks/useSetup';
 import { DeactivatedPill } from './InternshipPhasePill';
 
-interface SectionProps {
-  setup: InternshipSetup;
-}
-
 export function GoalSection({
   setup: { internship, goals, templates },
-}: SectionProps): ReactElement {
+}: {
+  setup: InternshipSetup;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openGoal = (goalId?: string): void =>
@@ -55,49 +51,12 @@ export function GoalSection({
           />
         ))}
         {goals.length === 0 && (
-          <ListRow title={t('setup.goal.empty')} subtitle={t('setup.goal.emptyMessage')} />
-        )}
-      </RowCard>
-    </>
-  );
-}
-
-export function TemplateSection({ setup: { internship, templates } }: SectionProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const sortedTemplates = useFormatter().sortByText(templates, ({ title }) => title);
-  const openBuilder = (templateId?: string): void =>
-    navigation.navigate('TemplateBuilder', {
-      internshipId: internship.id,
-      ...(templateId && { templateId }),
-    });
-  return (
-    <>
-      <SectionHeading
-        title={t('setup.forms')}
-        action={{ label: t('setup.addForm'), onPress: openBuilder }}
-      />
-      <RowCard>
-        {sortedTemplates.map(({ id, icon, title, version, fields, active }) => (
           <ListRow
-            key={id}
-            leading={<IconTile name={icon} tone={active ? 'info' : 'neutral'} />}
-            title={title}
-            subtitle={joinDetails(
-              t('setup.fieldCount', { count: fields.length }),
-              t('setup.version', { version }),
-            )}
-            trailing={active ? undefined : <DeactivatedPill />}
-            onPress={() => openBuilder(id)}
+            leading={<IconTile name="flag" tone="neutral" />}
+            title={t('setup.goal.empty')}
+            subtitle={t('setup.goal.emptyMessage')}
           />
-        ))}
-        <ListRow
-          leading={<IconTile name="sparkles" tone="warning" />}
-          title={t('setup.starterPack.title')}
-          subtitle={t('setup.starterPack.message')}
-          isHighlighted={templates.length === 0}
-          onPress={() => navigation.navigate('StarterPack', { internshipId: internship.id })}
-        />
+        )}
       </RowCard>
     </>
   );

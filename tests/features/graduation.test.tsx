@@ -49,6 +49,19 @@ test('the student sees her totals after a restart without a connection', async (
   await expectText('1 approved · 25 prior credit');
 });
 
+test('the student sees unmet requirements before met ones', async () => {
+  await createLinkedRequirement(department, 20, 25);
+  await createRequirement(department.head.api, { title: 'Postnatal women', target_count: 100 });
+  await launchAppAs(department.student);
+  await openTab('Goals');
+  await press('Graduation', 'radio');
+  const titles = await screen.findAllByText(/^(Births conducted|Postnatal women)$/);
+  expect(titles.map(({ props }) => props.children)).toEqual([
+    'Postnatal women',
+    'Births conducted',
+  ]);
+});
+
 test('the head adds a requirement with an alternative', async () => {
   const assisted = await createRequirement(department.head.api, {
     title: 'Births assisted',
@@ -65,7 +78,7 @@ test('the head adds a requirement with an alternative', async () => {
   await expectText('Enter a whole number below the count needed');
   await typeInto('Lower count', '30');
   await press('Save');
-  await expectText('Or 30, with 20 of “Births assisted”');
+  await expectText('Target 40 · Or 30, with 20 of “Births assisted”');
 });
 
 test('a department without requirements can take those of the starter pack', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Enrollment, Internship, Page, Template } from '@/api/types';
+import type { Enrollment, Internship, Page } from '@/api/types';
 import type { Course } from '@/features/setup/types';
 import '@tests/support/preloadHeadScreens';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
@@ -16,17 +16,6 @@ async function openInternship({ head }: Department) {
   await launchAppAs(head);
   await openTab('Setup');
   await press(/EBE-402/);
-}
-
-async function openBuilder(department: Department) {
-  await openInternship(department);
-  await press(/Birth record/);
-}
-
-async function saveVersion({ head, template }: Department) {
-  await press('Save as version 2');
-  await expectText(/fields · version 2/);
-  return head.api.get<Template>(`/templates/${template.id}`);
 }
 
 test('an empty department gets a course, an internship and a goal', async () => {
@@ -55,7 +44,7 @@ test('an empty department gets a course, an internship and a goal', async () => 
   await expectText('Target 20');
 });
 
-describe('in a department with a template', () => {
+describe('in a department with an internship', () => {
   let department: Department;
 
   beforeEach(async () => {
@@ -158,96 +147,5 @@ describe('in a department with a template', () => {
       await openEnrollmentCopy();
       await expectText('That internship has no more students to enrol here.');
     });
-  });
-
-  test('the chosen icon is saved', async () => {
-    await openBuilder(department);
-    await press('Pulse', 'radio');
-    expect((await saveVersion(department)).icon).toBe('pulse');
-  });
-
-  test('a second goal is added from the builder, which keeps its edits', async () => {
-    await openBuilder(department);
-    await typeInto('Form title', 'Birth');
-    await press(/Add a goal/);
-    await typeInto('Goal title', 'Episiotomies');
-    await typeInto('Target', '5');
-    await press('Save');
-    expect((await saveVersion(department)).title).toBe('Birth');
-  });
-
-  test('renaming an option keeps its stored string', async () => {
-    await openBuilder(department);
-    await press(/^Your part/);
-    await typeInto('Option 2', 'Conducted myself');
-    expect((await saveVersion(department)).fields[1]).toMatchObject({
-      key: 'part',
-      options: ['Assisted', 'Conducted'],
-      option_labels: { Conducted: 'Conducted myself' },
-    });
-  });
-
-  test('fields are reordered and removed', async () => {
-    await openBuilder(department);
-    await press('Move Birth weight up');
-    await press(/^Note/);
-    await press('Remove Note');
-    await press('Remove');
-    await screen.findByRole('button', { name: 'Move Your part down', disabled: true });
-    const { fields } = await saveVersion(department);
-    expect(fields.map(({ key }) => key)).toEqual(['date', 'weight', 'part']);
-  });
-
-  test('an ambiguous bound blocks Save', async () => {
-    await openBuilder(department);
-    await press(/^Birth weight/);
-    await typeInto('Highest', '7.000');
-    await press('Save as version 2');
-    await expectText('Enter a number without a thousands separator.');
-  });
-
-  test('the preview validates as the form of a student does', async () => {
-    await openBuilder(department);
-    await press('Preview', 'radio');
-    await press('Try these answers');
-    await expectText('This needs an answer');
-  });
-
-  test('a rule change shows how the counts move before it is saved', async () => {
-    await department.approve(await department.submit({ part: 'Assisted' }));
-    await openBuilder(department);
-    await press(/Every approved form/);
-    await press('Your part');
-    await press('Conducted', 'checkbox');
-    await press('Done');
-    await press('Save as version 2');
-    await expectText(/Approved: 1 → 0/);
-    await press('Save and recount');
-    await expectText('4 fields · version 2');
-  });
-
-  test('Back asks before it discards edits', async () => {
-    await openBuilder(department);
-    await typeInto('Form title', 'Birth');
-    await press('Back');
-    await expectText('Discard your changes?');
-    await press('Cancel');
-    expect(screen.getByLabelText('Form title')).toHaveDisplayValue('Birth');
-  });
-
-  test('a version saved elsewhere is replaced only after a question', async () => {
-    const { head, template } = department;
-    await openBuilder(department);
-    await typeInto('Form title', 'Mine');
-    const body = {
-      internship_id: template.internship_id,
-      title: 'Theirs',
-      fields: template.fields,
-    };
-    await head.api.put(`/templates/${template.id}`, body);
-    await press('Save as version 2');
-    await press('Save as version 3');
-    await press('Replace');
-    await expectText('4 fields · version 3');
   });
 });

@@ -38,8 +38,9 @@ export function toggleAnswer(
 ): Conditions {
   const { [key]: current, ...otherConditions } = conditions;
   const wasSelected = includesAnswer(conditions, key, answer);
-  if (type !== 'multi_choice')
+  if (type !== 'multi_choice') {
     return wasSelected ? otherConditions : { ...conditions, [key]: answer };
+  }
   const others = (Array.isArray(current) ? current : []).filter((option) => option !== answer);
   const options = wasSelected ? others : [...others, String(answer)];
   return options.length > 0 ? { ...conditions, [key]: options } : otherConditions;

@@ -74,6 +74,11 @@ export function createDraft(
   };
 }
 
+/** Ignores `active`, which is stored without a new version. */
+export function hasContentChanges(draft: TemplateDraft, initialDraft: TemplateDraft): boolean {
+  return JSON.stringify({ ...draft, active: initialDraft.active }) !== JSON.stringify(initialDraft);
+}
+
 /** Returns null for blank text, and NaN for text that is not clearly one number. */
 export function parseBound(text: string): number | null {
   if (!text.trim()) return null;

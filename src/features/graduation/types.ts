@@ -6,4 +6,3 @@ export type PriorCredit = Schemas['PriorCreditResponse'];
 export type GraduationReport = Schemas['GraduationReport'];
 export type GraduationRow = Schemas['GraduationRow'];
 export type GraduationQuery = QueryParameters<'get_graduation_report'>;
-export type Preset = Schemas['PresetResponse'];

@@ -22,7 +22,9 @@ LABELS: dict[Language, dict[str, str]] = {
         "short": "{count} short",
         "optional": "Not mandatory",
         "summary": "{met_count} of {count} mandatory requirements are met.",
-        "alternative": "{title}: also met by {target_count}, with {other_count} of {other_title}.",
+        "alternative": (
+            "{title}: also met by {target_count}, with {other_count} of “{other_title}”."
+        ),
         "count": "Count",
         "note": "Source",
         "recorded_on": "Recorded on",
@@ -42,8 +44,8 @@ LABELS: dict[Language, dict[str, str]] = {
         "approval_date": "Approved on",
         "certification": "Certification",
         "statement": (
-            "This logbook lists the {count} forms approved up to {date}. The undersigned confirm "
-            "that it is a true record of the student’s clinical practice."
+            "This logbook lists every form approved up to {date}, {count} in total. The "
+            "undersigned confirm that it is a true record of the student’s clinical practice."
         ),
         "head": "Head of department",
         "signature": "Name, date and signature",
@@ -68,7 +70,7 @@ LABELS: dict[Language, dict[str, str]] = {
         "optional": "Zorunlu değil",
         "summary": "{count} zorunlu koşuldan {met_count} tanesi tamamlandı.",
         "alternative": (
-            "{title}: {other_count} “{other_title}” ile birlikte {target_count} kayıt yeterlidir."
+            "{title}: “{other_title}” {other_count} olursa {target_count} kayıt yeterlidir."
         ),
         "count": "Sayı",
         "note": "Kaynak",

@@ -13,6 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AuditFilterSheet } from '../components/AuditFilterSheet';
+import { EventIcon } from '../components/EventIcon';
 import { describeAction, describeSubject } from '../eventText';
 import { useAuditEvents, type AuditEvent, type AuditFilter } from '../hooks/useAuditEvents';
 
@@ -23,12 +24,15 @@ export function AuditLogScreen({ route, navigation }: ScreenProps<'AuditLog'>): 
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const events = useAuditEvents(filter);
   const filterCount = Object.values(filter).filter(Boolean).length;
+  const emptyReason = filterCount > 0 ? 'noMatch' : 'empty';
 
   /** Opens the event's record, or else the person who acted. */
   function openEvent({ entity, entity_id: id, student_id, actor_id }: AuditEvent): void {
     if (entity === 'submission') navigation.push('SubmissionReview', { submissionId: id });
     else if (entity === 'problem_report') navigation.push('ProblemDetail', { reportId: id });
     else if (entity === 'internship') navigation.push('Internship', { internshipId: id });
+    else if (entity === 'course') navigation.push('CourseForm', { courseId: id });
+    else if (entity === 'requirement') navigation.push('Requirements');
     else navigation.push('Person', { userId: entity === 'user' ? id : (student_id ?? actor_id) });
   }
 
@@ -55,10 +59,11 @@ export function AuditLogScreen({ route, navigation }: ScreenProps<'AuditLog'>): 
         onEndReached={events.loadMore}
         renderRow={(event) => (
           <ListRow
+            leading={<EventIcon event={event} />}
             title={describeAction(t, event)}
             subtitle={describeSubject(t, event)}
             footnote={
-              <Text variant="caption">
+              <Text variant="caption" color="textSecondary">
                 {joinDetails(event.actor_name, formatter.formatTimestamp(event.at))}
               </Text>
             }
@@ -68,17 +73,31 @@ export function AuditLogScreen({ route, navigation }: ScreenProps<'AuditLog'>): 
         table={{
           onPressRow: openEvent,
           columns: [
-            { title: t('audit.when'), renderCell: ({ at }) => formatter.formatTimestamp(at) },
+            {
+              title: t('audit.action'),
+              weight: 2.2,
+              renderCell: (event) => (
+                <>
+                  <EventIcon event={event} />
+                  <Text variant="strong">{describeAction(t, event)}</Text>
+                </>
+              ),
+            },
+            {
+              title: t('audit.record'),
+              weight: 2.8,
+              renderCell: (event) => describeSubject(t, event),
+            },
             { title: t('audit.who'), weight: 1.3, renderCell: (event) => event.actor_name },
-            { title: t('audit.action'), weight: 1.5, renderCell: (row) => describeAction(t, row) },
-            { title: t('audit.record'), weight: 2.5, renderCell: (row) => describeSubject(t, row) },
+            { title: t('audit.when'), renderCell: ({ at }) => formatter.formatTimestamp(at) },
           ],
         }}
         placeholder={
           events.data ? (
             <EmptyPlaceholder
               icon="time-outline"
-              title={t(filterCount > 0 ? 'audit.noMatch' : 'audit.empty')}
+              title={t(`audit.${emptyReason}.title`)}
+              message={t(`audit.${emptyReason}.message`)}
             />
           ) : (
             <QueryPlaceholder query={events} />

@@ -11,8 +11,8 @@ import { RowCard } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { spacing } from '@/theme';
 
@@ -25,9 +25,10 @@ import {
   type DraftField,
   type FieldType,
 } from '../draft';
-import { FIELD_TYPES, ICON_BY_FIELD_TYPE } from '../fieldTypes';
+import { ICON_BY_FIELD_TYPE } from '../fieldTypes';
 import { isFieldValid } from '../validation';
 import { FieldEditor } from './FieldEditor';
+import { FieldTypeSheet } from './FieldTypeSheet';
 
 interface FieldListProps {
   fields: DraftField[];
@@ -69,6 +70,8 @@ export function FieldList(props: FieldListProps): ReactElement {
     const isOpen = field.key === openKey;
     const label = field.label.trim() || t('builder.untitledField');
     const hasError = shouldShowErrors && !isOpen && !isFieldValid(field);
+    const section = field.section?.trim();
+    const isSectionStart = Boolean(section) && section !== fields[index - 1]?.section?.trim();
     const renderMoveButton = (offset: -1 | 1): ReactElement => (
       <IconButton
         icon={offset < 0 ? 'arrow-up' : 'arrow-down'}
@@ -79,6 +82,11 @@ export function FieldList(props: FieldListProps): ReactElement {
     );
     return (
       <View key={field.key}>
+        {isSectionStart && (
+          <Text variant="label" color="primary" role="heading" style={styles.section}>
+            {section}
+          </Text>
+        )}
         <Row gap="none" style={styles.header}>
           <Column shouldFill>
             <ListRow
@@ -132,28 +140,15 @@ export function FieldList(props: FieldListProps): ReactElement {
           />
         </Row>
       </RowCard>
-      <Sheet
-        title={t('builder.addField')}
-        isOpen={isChoosingType}
-        onClose={() => setIsChoosingType(false)}
-      >
-        <RowCard>
-          {FIELD_TYPES.map((type) => (
-            <ListRow
-              key={type}
-              leading={<IconTile name={ICON_BY_FIELD_TYPE[type]} />}
-              title={t(`builder.types.${type}.name`)}
-              subtitle={t(`builder.types.${type}.example`)}
-              onPress={() => addField(type)}
-            />
-          ))}
-        </RowCard>
-      </Sheet>
+      {isChoosingType && (
+        <FieldTypeSheet onSelect={addField} onClose={() => setIsChoosingType(false)} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   header: { paddingRight: spacing.xs },
   footer: { paddingHorizontal: spacing.md },
 });

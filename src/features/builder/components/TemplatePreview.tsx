@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSnackbar } from '@/components/feedback/Snackbar';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useSnackbar } from '@/components/feedback/Snackbar';
 import { AnswerFields } from '@/features/fields/components/AnswerFields';
 import { useAnswerForm } from '@/features/fields/hooks/useAnswerForm';
 import { defineStyles, radii, spacing } from '@/theme';

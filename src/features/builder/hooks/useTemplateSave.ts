@@ -7,11 +7,7 @@ import type { Schemas, Template } from '@/api/types';
 import { useConfirmation } from '@/components/feedback/Confirmation';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 
-import { toFieldDefinition, type TemplateDraft } from '../draft';
-
-export function hasContentChanges(draft: TemplateDraft, initialDraft: TemplateDraft): boolean {
-  return JSON.stringify({ ...draft, active: initialDraft.active }) !== JSON.stringify(initialDraft);
-}
+import { hasContentChanges, toFieldDefinition, type TemplateDraft } from '../draft';
 
 interface SaveRequest {
   draft: TemplateDraft;

@@ -23,8 +23,8 @@ import { FieldList } from '../components/FieldList';
 import { RuleList } from '../components/RuleList';
 import { TemplateDetails } from '../components/TemplateDetails';
 import { TemplatePreview } from '../components/TemplatePreview';
-import { createDraft, type TemplateDraft } from '../draft';
-import { hasContentChanges, useTemplateSave } from '../hooks/useTemplateSave';
+import { createDraft, hasContentChanges, type TemplateDraft } from '../draft';
+import { useTemplateSave } from '../hooks/useTemplateSave';
 import { findDraftError, isFieldValid } from '../validation';
 
 const VIEWS = ['edit', 'preview'] as const;

@@ -42,8 +42,9 @@ export function GraduationReportBody({ header }: { header?: ReactNode }): ReactE
 
   function renderPlaceholder(): ReactElement {
     if (!query.data) return <QueryPlaceholder query={query} />;
-    if (report)
+    if (report) {
       return <EmptyPlaceholder icon="people-outline" title={t('graduation.noStudents')} />;
+    }
     return (
       <EmptyPlaceholder
         icon="school-outline"

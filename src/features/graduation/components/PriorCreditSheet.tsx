@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import { useCreatePriorCredit } from '../hooks/useStudentGraduation';
+import { usePriorCreditCreation } from '../hooks/useStudentGraduation';
 import { buildCountRule, buildRequiredRule } from '../inputRules';
 import { RequirementSelect } from './RequirementSelect';
 
@@ -26,7 +26,7 @@ export function PriorCreditSheet(props: PriorCreditSheetProps): ReactElement {
   const { studentId, studentName, isOpen, onClose } = props;
   const { t } = useTranslation();
   const describeError = useErrorMessage();
-  const creation = useCreatePriorCredit(studentId);
+  const creation = usePriorCreditCreation(studentId);
   const { control, handleSubmit, reset } = useForm({ defaultValues: EMPTY_VALUES });
   const { field, fieldState } = useController({
     control,

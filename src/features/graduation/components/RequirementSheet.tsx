@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import { useSaveRequirement } from '../hooks/useRequirements';
+import { useRequirementSave } from '../hooks/useRequirements';
 import { buildCountRule, buildRequiredRule, isCount } from '../inputRules';
 import { toRequirementBody, toRequirementValues } from '../requirementValues';
 import { RequirementSelect } from './RequirementSelect';
@@ -27,7 +27,7 @@ export function RequirementSheet(props: RequirementSheetProps): ReactElement {
   const { requirement, isOpen, onClose, onSaved } = props;
   const { t } = useTranslation();
   const describeError = useErrorMessage();
-  const saving = useSaveRequirement(requirement?.id, t('requirements.saved'));
+  const saving = useRequirementSave(requirement?.id, t('requirements.saved'));
   const { control, handleSubmit, getValues } = useForm({
     defaultValues: toRequirementValues(requirement),
   });

@@ -9,11 +9,10 @@ import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
 import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
-import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSession } from '@/providers/sessionContext';
 
-import { useDeletePriorCredit, useStudentGraduation } from '../hooks/useStudentGraduation';
+import { usePriorCreditDeletion, useStudentGraduation } from '../hooks/useStudentGraduation';
 import { LogbookCard } from './LogbookCard';
 import { PriorCreditSheet } from './PriorCreditSheet';
 import { RequirementTotals } from './RequirementTotals';
@@ -29,7 +28,7 @@ function PriorCreditRow(props: { credit: PriorCredit; canDelete: boolean }): Rea
   const { t } = useTranslation();
   const formatter = useFormatter();
   const requestConfirmation = useConfirmation();
-  const deletion = useDeletePriorCredit();
+  const deletion = usePriorCreditDeletion();
   const title = `${credit.requirement_title} +${credit.credit_count}`;
 
   async function confirmDeletion(): Promise<void> {
@@ -45,10 +44,7 @@ function PriorCreditRow(props: { credit: PriorCredit; canDelete: boolean }): Rea
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(
-        credit.note,
-        formatter.formatDate(formatter.getDateOf(credit.created_at)),
-      )}
+      subtitle={`${credit.note}\n${formatter.formatDate(formatter.getDateOf(credit.created_at))}`}
       trailing={
         canDelete && (
           <IconButton
@@ -81,6 +77,7 @@ export function StudentGraduationSection(props: StudentGraduationSectionProps): 
       ) : (
         <Banner tone="neutral" icon="school-outline" title={t('requirements.empty.title')} />
       )}
+      {isHead && <LogbookCard {...props} />}
       {(canAddCredit || priorCredits.length > 0) && (
         <>
           <SectionHeading
@@ -97,7 +94,6 @@ export function StudentGraduationSection(props: StudentGraduationSectionProps): 
           </RowCard>
         </>
       )}
-      {isHead && <LogbookCard {...props} />}
       <PriorCreditSheet
         key={props.studentId}
         {...props}

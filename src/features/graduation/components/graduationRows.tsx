@@ -93,6 +93,7 @@ export function useGraduationTable(requirements: Requirement[]): {
     ...requirements.map(buildRequirementColumn).slice(start, end),
     {
       title: t('graduation.status'),
+      weight: 1.2,
       renderCell: (student) => <ShortCountPill student={student} />,
     },
   ];

@@ -13,7 +13,7 @@ export function useRequirements(): UseQueryResult<Requirement[]> {
 }
 
 /** Creates a requirement when `requirementId` is undefined. */
-export function useSaveRequirement(
+export function useRequirementSave(
   requirementId: string | undefined,
   successMessage: string,
 ): ApiMutation<Schemas['RequirementCreate'] & { active: boolean }, Requirement> {

@@ -32,7 +32,7 @@ export function useStudentGraduation(studentId: string): UseQueryResult<StudentG
   });
 }
 
-export function useCreatePriorCredit(
+export function usePriorCreditCreation(
   studentId: string,
 ): ApiMutation<Schemas['PriorCreditCreate'], PriorCredit> {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function useCreatePriorCredit(
   });
 }
 
-export function useDeletePriorCredit(): ApiMutation<string, PriorCredit> {
+export function usePriorCreditDeletion(): ApiMutation<string, PriorCredit> {
   const { t } = useTranslation();
   return useApiMutation(deletePriorCredit, { successMessage: t('priorCredit.deleted') });
 }

@@ -6,9 +6,9 @@ import { RecordList } from '@/components/composite/RecordList';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
-import { Pill } from '@/components/ui/Pill';
+import { IconTile } from '@/components/ui/Icon';
 import { joinDetails } from '@/domain/text';
-import { useApplyPreset } from '@/features/presets/hooks/usePreset';
+import { usePresetApplication } from '@/features/presets/hooks/usePreset';
 
 import { RequirementSheet } from '../components/RequirementSheet';
 import { useRequirements } from '../hooks/useRequirements';
@@ -17,15 +17,16 @@ import type { Requirement } from '../types';
 export function RequirementsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useRequirements();
-  const application = useApplyPreset(t('starterPack.requirementsAdded'));
+  const application = usePresetApplication(t('starterPack.requirementsAdded'));
   // The sheet outlives its closing, so that typed text is still there when it is opened again.
   const [sheet, setSheet] = useState<{ requirement: Requirement | null; isOpen: boolean }>();
   const openSheet = (requirement: Requirement | null): void =>
     setSheet({ requirement, isOpen: true });
 
-  function describeRequirement({ alternative, is_mandatory }: Requirement): string {
+  function describeRequirement({ alternative, is_mandatory, target_count }: Requirement): string {
     const other = query.data?.find(({ id }) => id === alternative?.other_requirement_id);
     return joinDetails(
+      t('setup.goal.targetValue', { target: target_count }),
       !is_mandatory && t('requirements.optional'),
       other &&
         t('requirements.alternative.summary', {
@@ -54,14 +55,14 @@ export function RequirementsScreen(): ReactElement {
             onRefresh={query.refetch}
             renderRow={(requirement) => (
               <ListRow
-                title={requirement.title}
-                subtitle={describeRequirement(requirement)}
-                trailing={
-                  <Pill
+                leading={
+                  <IconTile
+                    name="school"
                     tone={requirement.active && requirement.is_mandatory ? 'info' : 'neutral'}
-                    label={String(requirement.target_count)}
                   />
                 }
+                title={requirement.title}
+                subtitle={describeRequirement(requirement)}
                 onPress={() => openSheet(requirement)}
               />
             )}

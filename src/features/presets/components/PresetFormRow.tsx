@@ -5,7 +5,8 @@ import { ListRow } from '@/components/composite/ListRow';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { joinDetails } from '@/domain/text';
-import type { Preset } from '@/features/graduation/types';
+
+import type { Preset } from '../hooks/usePreset';
 
 interface PresetFormRowProps {
   form: Preset['forms'][number];
@@ -19,7 +20,7 @@ export function PresetFormRow({ form, isSelected, onToggle }: PresetFormRowProps
     leading: <IconTile name={form.icon} />,
     title: form.title,
     subtitle: joinDetails(
-      t('starterPack.fieldCount', { count: form.field_count }),
+      t('setup.fieldCount', { count: form.field_count }),
       t('starterPack.goalCount', { count: form.requirement_keys.length }),
     ),
   };

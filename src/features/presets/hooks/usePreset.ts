@@ -4,7 +4,8 @@ import { applyPreset, getPreset } from '@/api/graduation';
 import type { Language, Schemas } from '@/api/types';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
 import { useSession } from '@/providers/sessionContext';
-import type { Preset } from '@/features/graduation/types';
+
+export type Preset = Schemas['PresetResponse'];
 
 /** Without `language`, the pack is in the department's language. */
 export function usePreset(internshipId: string, language?: Language): UseQueryResult<Preset> {
@@ -16,7 +17,7 @@ export function usePreset(internshipId: string, language?: Language): UseQueryRe
   });
 }
 
-export function useApplyPreset(
+export function usePresetApplication(
   successMessage: string,
 ): ApiMutation<Schemas['PresetApplication'], Preset> {
   return useApiMutation(applyPreset, { successMessage });

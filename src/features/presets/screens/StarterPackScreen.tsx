@@ -13,13 +13,12 @@ import { FieldError, FieldFrame } from '@/components/ui/FieldFrame';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { isCount } from '@/features/graduation/inputRules';
+import { MAX_GOAL_TARGET } from '@/features/setup/limits';
+import { LANGUAGE_OPTIONS } from '@/locales';
 import type { ScreenProps } from '@/navigation/types';
 
 import { PresetFormRow } from '../components/PresetFormRow';
-import { useApplyPreset, usePreset } from '../hooks/usePreset';
-
-const MAX_GOAL_TARGET = 500;
-const LANGUAGES: Language[] = ['tr', 'en'];
+import { usePresetApplication, usePreset } from '../hooks/usePreset';
 
 export function StarterPackScreen({ route, navigation }: ScreenProps<'StarterPack'>): ReactElement {
   const { internshipId } = route.params;
@@ -28,7 +27,7 @@ export function StarterPackScreen({ route, navigation }: ScreenProps<'StarterPac
   const [isSelectedByKey, setIsSelectedByKey] = useState<Record<string, boolean>>({});
   const [typedTargets, setTypedTargets] = useState<Record<string, string>>({});
   const query = usePreset(internshipId, language);
-  const application = useApplyPreset(t('starterPack.applied'));
+  const application = usePresetApplication(t('starterPack.applied'));
 
   const forms =
     query.data?.forms.filter((form) => isSelectedByKey[form.key] && !form.is_added) ?? [];
@@ -81,10 +80,7 @@ export function StarterPackScreen({ route, navigation }: ScreenProps<'StarterPac
             <FieldFrame label={t('starterPack.language')}>
               <SegmentedControl
                 label={t('starterPack.language')}
-                options={LANGUAGES.map((value) => ({
-                  value,
-                  label: t(`starterPack.languages.${value}`),
-                }))}
+                options={LANGUAGE_OPTIONS}
                 value={language ?? preset.language}
                 onChange={setLanguage}
               />

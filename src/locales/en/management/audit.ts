@@ -5,8 +5,14 @@ export const audit = {
   who: 'Who',
   action: 'Action',
   record: 'Record',
-  empty: 'Nothing has happened yet',
-  noMatch: 'Nothing matches these filters',
+  empty: {
+    title: 'Nothing has happened yet',
+    message: 'Every change to people, set-up and forms appears here.',
+  },
+  noMatch: {
+    title: 'Nothing matches these filters',
+    message: 'Change a filter, or clear them all.',
+  },
   newConsultant: 'new consultant: {{name}}',
   filter: {
     title: 'Filter',

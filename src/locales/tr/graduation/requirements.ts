@@ -21,7 +21,7 @@ export const requirements = {
   alternative: {
     label: 'Ya da şu koşulla birlikte daha düşük bir sayı',
     none: 'Alternatif yok',
-    summary: 'Ya da {{other_count}} “{{other_title}}” ile birlikte {{target_count}}',
+    summary: '“{{other_title}}” {{other_count}} olursa {{target_count}} yeterli',
     invalidCount: 'Gereken sayıdan küçük bir tam sayı girin',
   },
   empty: {

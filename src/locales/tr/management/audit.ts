@@ -5,8 +5,14 @@ export const audit = {
   who: 'Kişi',
   action: 'İşlem',
   record: 'Kayıt',
-  empty: 'Henüz işlem yok',
-  noMatch: 'Bu filtrelere uyan işlem yok',
+  empty: {
+    title: 'Henüz işlem yok',
+    message: 'Kişiler, kurulum ve formlardaki her değişiklik burada görünür.',
+  },
+  noMatch: {
+    title: 'Bu filtrelere uyan işlem yok',
+    message: 'Filtreleri değiştirin ya da temizleyin.',
+  },
   newConsultant: 'yeni danışman: {{name}}',
   filter: {
     title: 'Filtrele',

@@ -15,7 +15,7 @@ export const builder = {
   },
   activeHint: 'Öğrenciler pasif formu başlatamaz. Gönderilenler saklanır.',
   saveVersion: 'Sürüm {{version}} olarak kaydet',
-  keepsVersion: 'Eski formlar sürüm {{version}} ile kalır',
+  keepsVersion: 'Eski formlar {{version}}. sürümde kalır',
   view: 'Görünüm',
   views: {
     edit: 'Alanlar',
@@ -42,8 +42,8 @@ export const builder = {
   properties: {
     label: 'Alan adı',
     unit: 'Birim',
-    min: 'En az',
-    max: 'En çok',
+    min: 'En düşük',
+    max: 'En yüksek',
     hint: 'Açıklama',
     section: 'Bölüm başlığı',
     required: 'Zorunlu',
@@ -92,7 +92,7 @@ export const builder = {
   errors: {
     required: 'Bu alanı doldurun.',
     notANumber: 'Binlik ayırıcı kullanmadan bir sayı girin.',
-    belowLowest: 'En az değerinden küçük olamaz.',
+    belowLowest: 'En düşük değerden küçük olamaz.',
     optionsMissing: 'En az bir seçenek ekleyin ve her birini adlandırın.',
     duplicateOption: 'İki seçeneğin adı aynı.',
     columnsMissing: 'En az bir ölçüm ekleyin.',
@@ -111,7 +111,7 @@ export const builder = {
     title: 'Sayıldığı hedefler',
     add: 'Hedefe bağla',
     goal: 'Hedef',
-    onlyWhen: 'Yalnızca şu yanıta göre…',
+    onlyWhen: 'Yalnızca şu yanıt verilmişse…',
     always: 'Onaylanan her form',
     when: '{{conditions}} ise',
     equals: '{{label}}: {{answer}}',
@@ -127,9 +127,9 @@ export const builder = {
     confirm: 'Kaydet ve yeniden say',
   },
   conflict: {
-    title: 'Yeni sürümün yerine geçsin mi?',
+    title: 'Yeni sürümün üzerine yazılsın mı?',
     message:
       'Siz düzenlerken bu form başka bir yerde kaydedildi. O değişiklikler sizin sürümünüzde yok.',
-    confirm: 'Yerine geçir',
+    confirm: 'Üzerine yaz',
   },
 };

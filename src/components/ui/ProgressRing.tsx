@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircularProgress } from 'react-native-circular-progress';
+import { StyleSheet, View } from 'react-native';
 
+import { ProgressArc } from '@/platform/ProgressArc';
 import { usePalette, type Tone } from '@/theme';
 
 import { Text } from './Text';
@@ -15,17 +16,17 @@ interface ProgressRingProps {
 export function ProgressRing({ percent, tone }: ProgressRingProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const size = tone ? 48 : 68;
   return (
-    <CircularProgress
-      size={tone ? 48 : 68}
-      width={tone ? 4 : 7}
-      fill={percent}
-      rotation={0}
-      lineCap="round"
-      tintColor={tone ? palette.tones[tone].text : palette.onBrand}
-      backgroundColor={tone ? palette.tones[tone].fill : palette.onBrandFill}
-    >
-      {() => (
+    <View style={{ width: size }}>
+      <ProgressArc
+        percent={percent}
+        size={size}
+        strokeWidth={tone ? 4 : 7}
+        color={tone ? palette.tones[tone].text : palette.onBrand}
+        trackColor={tone ? palette.tones[tone].fill : palette.onBrandFill}
+      />
+      <View style={styles.label}>
         <Text
           variant={tone ? 'badge' : 'heading'}
           color="onBrand"
@@ -34,7 +35,11 @@ export function ProgressRing({ percent, tone }: ProgressRingProps): ReactElement
         >
           {t('common.percent', { percent })}
         </Text>
-      )}
-    </CircularProgress>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -14,6 +14,8 @@ export interface StudentForm {
   values: Answers;
   /** The date of the care: the answer to the first date field, or the day the form was started. */
   careDate: string;
+  /** The answer to the first time field, as `HH:mm`. */
+  careTime: string | null;
   updatedAt: string;
   /** Whether this is a draft of a form whose other version is pending or approved. */
   hasConflict: boolean;
@@ -25,18 +27,26 @@ export function findCareDateKey(template: Template): string | undefined {
   return template.fields.find((field) => field.type === 'date' && !field.allow_future_date)?.key;
 }
 
-function getCareDate(template: Template, values: Answers, startedOn: string): string {
-  const answer = values[findCareDateKey(template) ?? ''];
-  return typeof answer === 'string' && isCalendarDate(answer) ? answer : startedOn;
+function getCareDateAndTime(
+  template: Template,
+  values: Answers,
+  startedOn: string,
+): Pick<StudentForm, 'careDate' | 'careTime'> {
+  const date = values[findCareDateKey(template) ?? ''];
+  const time = values[template.fields.find(({ type }) => type === 'time')?.key ?? ''];
+  return {
+    careDate: typeof date === 'string' && isCalendarDate(date) ? date : startedOn,
+    careTime: typeof time === 'string' ? time : null,
+  };
 }
 
 export function findForm(state: LogbookState, id: string): StudentForm | undefined {
   const localCopy = state.localCopies.get(id);
   const serverCopy = state.serverCopies.get(id);
   if (localCopy) {
-    const careDate = getCareDate(localCopy.template, localCopy.values, localCopy.startedOn);
+    const care = getCareDateAndTime(localCopy.template, localCopy.values, localCopy.startedOn);
     const hasConflict = localCopy.status === 'draft' && !acceptsNewRevision(serverCopy);
-    return { ...localCopy, careDate, hasConflict, localCopy, serverCopy };
+    return { ...localCopy, ...care, hasConflict, localCopy, serverCopy };
   }
   const template = serverCopy && state.catalog && findTemplate(state.catalog.body, serverCopy);
   if (!template) return undefined;
@@ -46,7 +56,7 @@ export function findForm(state: LogbookState, id: string): StudentForm | undefin
     enrollmentId: serverCopy.enrollment_id,
     template,
     values: serverCopy.values,
-    careDate: getCareDate(template, serverCopy.values, serverCopy.started_on),
+    ...getCareDateAndTime(template, serverCopy.values, serverCopy.started_on),
     updatedAt: serverCopy.submitted_at,
     hasConflict: false,
     localCopy,
@@ -54,10 +64,14 @@ export function findForm(state: LogbookState, id: string): StudentForm | undefin
   };
 }
 
-/** Lists all forms, newest first. */
+function getSortKey({ careDate, careTime, updatedAt }: StudentForm): string {
+  return `${careDate} ${careTime ?? '00:00'} ${updatedAt}`;
+}
+
+/** Lists all forms, latest care first. Within a day, forms without a time come last. */
 export function listForms(state: LogbookState): StudentForm[] {
   const ids = new Set([...state.localCopies.keys(), ...state.serverCopies.keys()]);
   return [...ids]
     .flatMap((id) => findForm(state, id) ?? [])
-    .sort((a, b) => (a.careDate + a.updatedAt < b.careDate + b.updatedAt ? 1 : -1));
+    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? 1 : -1));
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
 import {
+  BIRTH_FIELDS,
   createDepartment,
   createEmptyDepartment,
   createInternship,
@@ -19,6 +20,31 @@ test('the status filter shows only the forms with that status', async () => {
   await press('Approved (1)', 'radio');
   await expectText('3,100 g');
   expect(screen.queryByText('3,200 g')).toBeNull();
+});
+
+test('forms of one day are listed by their time, latest first', async () => {
+  const department = await createDepartment([
+    ...BIRTH_FIELDS,
+    { key: 'time', label: 'Time', type: 'time', show_in_list: true },
+  ]);
+  for (const time of ['09:15', '23:40', '03:10']) await department.submit({ time });
+  await launchAppAs(department.student);
+  await openTab('Forms');
+  const subtitles = await screen.findAllByText(/ · \d\d:\d\d$/);
+  const times = subtitles.map(({ props }) => props.children.slice(-5));
+  expect(times).toEqual(['23:40', '09:15', '03:10']);
+});
+
+test('a no-break space joins a number to its unit, or to its label if it has no unit', async () => {
+  const department = await createDepartment([
+    ...BIRTH_FIELDS,
+    { key: 'apgar', label: 'Apgar', type: 'number', show_in_list: true },
+  ]);
+  await department.submit({ weight: 3100, apgar: 9 });
+  await launchAppAs(department.student);
+  await openTab('Forms');
+  const subtitle = await screen.findByText(/Apgar/);
+  expect(subtitle.props.children).toBe('3,100\u00a0g · Apgar\u00a09');
 });
 
 test('no form can be started after the internship has ended', async () => {

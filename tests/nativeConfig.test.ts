@@ -1,8 +1,10 @@
 import { execFileSync } from 'node:child_process';
 
-const { ios, android } = JSON.parse(
+const config = JSON.parse(
   execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json']).toString(),
-)._internal.modResults;
+);
+const { ios, android } = config._internal.modResults;
+const permissionKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 const { manifest } = android.manifest;
 
 test('Android asks only for the network and vibration, besides what its libraries declare', () => {
@@ -13,8 +15,16 @@ test('Android asks only for the network and vibration, besides what its librarie
 });
 
 test('iOS asks only for the camera and photos', () => {
-  const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(permissionKeys.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+});
+
+test.each(permissionKeys)('%s is worded in English and in Turkish', (key) => {
+  const { en, tr } = config.locales;
+  expect(en.ios[key]).toBe(ios.infoPlist[key]);
+  expect(tr.ios[key]).toContain('sorun bildirimi');
 });
 
 test('the token is excluded from backups', () => {

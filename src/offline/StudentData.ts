@@ -7,13 +7,18 @@ import { ProblemReportQueue } from './ProblemReportQueue';
 import { SubmissionQueue } from './SubmissionQueue';
 import { SyncEngine } from './SyncEngine';
 
+/** Drafts and queued items. */
+export interface UnsentCounts {
+  formCount: number;
+  reportCount: number;
+}
+
 /** Everything that one signed-in student has on this device. */
 export interface StudentData {
   logbook: LogbookStore;
   problemReports: ProblemReportQueue;
   syncEngine: SyncEngine;
-  /** Counts drafts and queued items. */
-  countUnsent(): number;
+  countUnsent(): UnsentCounts;
 }
 
 export async function openStudentData(
@@ -29,13 +34,9 @@ export async function openStudentData(
     logbook,
     problemReports,
     syncEngine: new SyncEngine(api, logbook, queues, clock),
-    countUnsent: () =>
-      logbook.state.getState().localCopies.size +
-      problemReports.listByStatus('draft', 'queued').length,
+    countUnsent: () => ({
+      formCount: logbook.state.getState().localCopies.size,
+      reportCount: problemReports.listByStatus('draft', 'queued').length,
+    }),
   };
-}
-
-/** Counts the unsent forms of a user who is not signed in. */
-export async function countUnsentForms(database: Database, userId: string): Promise<number> {
-  return (await LogbookStore.open(database, userId)).state.getState().localCopies.size;
 }

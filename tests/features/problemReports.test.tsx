@@ -135,7 +135,7 @@ test('signing out warns about a queued report', async () => {
   await expectText('Queued');
   await press(/Profile/);
   await press('Sign out');
-  await expectText('1 item has not been sent');
+  await expectText(/^Not sent yet: 1 problem report\./);
 });
 
 test('a refused report keeps its text, and can be sent without its image', async () => {

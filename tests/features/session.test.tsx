@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { expectText, launchApp, launchAppAs, press, startForm, typeInto } from '@tests/support/app';
@@ -85,7 +87,7 @@ test('after a 401, queued forms upload at the next sign-in and the open form is 
   await department.student.api.post('/auth/sign-out');
   act(() => device.network.disconnect());
   act(() => device.network.reconnect());
-  await expectText(/^4 forms were not delivered/);
+  await expectText(/^Not sent yet: 4 forms\./);
   await typeInto('6-digit code', await requestCode());
   await screen.findByRole('button', { name: 'Pending: 3' });
   await press(/Draft · 2 of 4/);
@@ -96,8 +98,23 @@ test('a deactivated student is told how many forms were not delivered', async ()
   await queueForms(4);
   await department.head.api.patch(`/users/${department.student.profile.id}`, { active: false });
   await launchAppAs(department.student, device);
-  await expectText(/^4 forms were not delivered/);
-  expect((await device.openLogbook(department.student)).countUnsent()).toBe(4);
+  await expectText(/^Not sent yet: 4 forms\./);
+  expect((await device.openLogbook(department.student)).countUnsent().formCount).toBe(4);
+});
+
+test('the signed-out notice counts unsent problem reports', async () => {
+  await queueForms(1);
+  const { problemReports } = await device.openLogbook(department.student);
+  await problemReports.enqueue({
+    id: randomUUID(),
+    category: 'other',
+    text: 'The form froze.',
+    screenshotBase64: null,
+    createdAt: new Date().toISOString(),
+  });
+  await department.student.api.post('/auth/sign-out');
+  await launchAppAs(department.student, device);
+  await expectText(/^Not sent yet: 1 form, 1 problem report\./);
 });
 
 test('sign-out warns about unsent work, keeps it, and clears the cache', async () => {
@@ -108,7 +125,7 @@ test('sign-out warns about unsent work, keeps it, and clears the cache', async (
   await expectText('City Hospital · Labour ward');
   await press('Profile');
   await press('Sign out');
-  await expectText('2 items have not been sent');
+  await expectText(/^Not sent yet: 2 forms\./);
   await press('Sign out');
   await screen.findByRole('button', { name: 'Send code' });
   const state = (await device.openLogbook(department.student)).logbook.state.getState();

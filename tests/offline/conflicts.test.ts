@@ -84,7 +84,7 @@ test("the next student sees and sends nothing of the previous student's forms", 
   await first.queueForm();
   const second = await device.openLogbook(await enrolStudent(department.head, 'Zeynep Demir'));
   await second.syncEngine.synchronize();
-  expect([second.countUnsent(), network.requests.filter(isUpload)]).toEqual([0, []]);
+  expect([second.countUnsent().formCount, network.requests.filter(isUpload)]).toEqual([0, []]);
 });
 
 test('a response that arrives after sign-out is dropped', async () => {

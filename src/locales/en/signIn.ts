@@ -18,8 +18,4 @@ export const signIn = {
   waitHours_one: 'Too many codes were requested. Try again in {{count}} hour.',
   waitHours_other: 'Too many codes were requested. Try again in {{count}} hours.',
   sessionEnded: 'You have been signed out',
-  undelivered_one:
-    '{{count}} form was not delivered. It stays on this device until you sign in again.',
-  undelivered_other:
-    '{{count}} forms were not delivered. They stay on this device until you sign in again.',
 };

@@ -7,6 +7,14 @@ export const sync = {
   sendNow: 'Send now',
   notUpdated: 'Could not update',
   worksOffline: 'You can still fill in forms.',
+  unsent: {
+    forms_one: '{{count}} form',
+    forms_other: '{{count}} forms',
+    reports_one: '{{count}} problem report',
+    reports_other: '{{count}} problem reports',
+    message:
+      'Not sent yet: {{items}}. Unsent work stays on this device, and cannot reach your department until you sign in here again.',
+  },
   wrongClock: {
     title: 'This device has the wrong date or time',
     message: 'Set it to automatic in the device settings, then check the dates in your drafts.',

@@ -17,6 +17,4 @@ export const signIn = {
   waitHours_one: 'Çok fazla kod istendi. {{count}} saat sonra yeniden deneyin.',
   waitHours_other: 'Çok fazla kod istendi. {{count}} saat sonra yeniden deneyin.',
   sessionEnded: 'Oturumunuz kapandı',
-  undelivered_one: '{{count}} form iletilemedi. Yeniden giriş yapana kadar bu cihazda saklanır.',
-  undelivered_other: '{{count}} form iletilemedi. Yeniden giriş yapana kadar bu cihazda saklanır.',
 };

@@ -7,6 +7,14 @@ export const sync = {
   sendNow: 'Şimdi gönder',
   notUpdated: 'Güncellenemedi',
   worksOffline: 'Form doldurmaya devam edebilirsiniz.',
+  unsent: {
+    forms_one: '{{count}} form',
+    forms_other: '{{count}} form',
+    reports_one: '{{count}} sorun bildirimi',
+    reports_other: '{{count}} sorun bildirimi',
+    message:
+      'Henüz gönderilmedi: {{items}}. Gönderilmeyen kayıtlar bu cihazda kalır; buradan yeniden giriş yapana kadar bölümünüze ulaşmaz.',
+  },
   wrongClock: {
     title: 'Bu cihazın tarihi ya da saati yanlış',
     message:

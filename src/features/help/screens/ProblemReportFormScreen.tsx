@@ -17,7 +17,7 @@ import { useStudentData } from '@/providers/studentDataContext';
 import { ScreenshotPicker } from '../components/ScreenshotPicker';
 import { MAX_PROBLEM_TEXT_LENGTH, type ProblemCategory } from '../types';
 
-const CATEGORIES: ProblemCategory[] = ['app_error', 'form_content', 'placement', 'other'];
+const PROBLEM_CATEGORIES: ProblemCategory[] = ['app_error', 'form_content', 'placement', 'other'];
 
 type ReportValues = Pick<LocalProblemReport, 'category' | 'text' | 'screenshotBase64'>;
 
@@ -73,7 +73,10 @@ export function ProblemReportFormScreen(props: ScreenProps<'ProblemReportForm'>)
           name="category"
           rules={{ required: t('validation.choose') }}
           label={t('help.form.category')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`help.categories.${value}`) }))}
+          options={PROBLEM_CATEGORIES.map((value) => ({
+            value,
+            label: t(`help.categories.${value}`),
+          }))}
         />
         <ControlledTextField
           control={form.control}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { revokeToken } from '@/api/auth';
 import { useConfirmation } from '@/components/feedback/Confirmation';
+import { describeUnsentWork } from '@/features/sync/unsentWork';
 import { resetLocation } from '@/platform/resetLocation';
 import { useServices } from '@/providers/servicesContext';
 import { useSession } from '@/providers/sessionContext';
@@ -16,10 +17,10 @@ export function useSignOut(): () => Promise<void> {
   const requestConfirmation = useConfirmation();
 
   return async () => {
-    const unsentCount = studentData?.countUnsent() ?? 0;
+    const unsentWork = studentData && describeUnsentWork(t, studentData.countUnsent());
     const isConfirmed = await requestConfirmation({
-      title: unsentCount > 0 ? t('profile.unsent', { count: unsentCount }) : t('profile.confirm'),
-      message: t(unsentCount > 0 ? 'profile.unsentMessage' : 'profile.confirmMessage'),
+      title: t(unsentWork ? 'profile.confirmUnsent' : 'profile.confirm'),
+      message: unsentWork ?? t('profile.confirmMessage'),
       confirmLabel: t('profile.signOut'),
       isDestructive: true,
     });

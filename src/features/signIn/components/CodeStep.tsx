@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
-import { useSecondsUntilResend, type SignIn } from '../hooks/useSignIn';
+import { useSecondsUntilResend } from '../hooks/useSecondsUntilResend';
+import type { SignIn } from '../hooks/useSignIn';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { SignInError } from './SignInError';
 

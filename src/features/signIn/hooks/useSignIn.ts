@@ -1,19 +1,21 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Api } from '@/api/Api';
 import { toApiError, type ApiError } from '@/api/ApiError';
 import { getProfile, requestCode, verifyCode } from '@/api/auth';
-import { countUnsentForms } from '@/offline/StudentData';
+import type { UnsentCounts } from '@/offline/StudentData';
 import { useServices } from '@/providers/servicesContext';
 import type { SessionState } from '@/store/sessionStore';
 
-const RESEND_DELAY_SECONDS = 45;
+import { useUnsentCounts } from './useUnsentCounts';
 
 export interface SignIn {
   codeRequest: SessionState['codeRequest'];
   expiredUser: SessionState['expiredUser'];
+  /** What `expiredUser` still has on this device. */
+  unsentCounts: UnsentCounts | null;
   isBusy: boolean;
   error: ApiError | null;
   /** Both requests resolve to their error, or to null. */
@@ -32,6 +34,8 @@ export function useSignIn(): SignIn {
   // A code is single-use, so its token is kept for a retry of the profile request.
   const verifiedToken = useRef<string | null>(null);
   const options = useMemo(() => ({ getLanguage: () => language }), [language]);
+  const api = useMemo(() => new Api(httpClient, options), [httpClient, options]);
+  const unsentCounts = useUnsentCounts(expiredUser, api);
 
   async function runRequest(request: () => Promise<void>): Promise<ApiError | null> {
     if (isRunning.current) return null;
@@ -48,17 +52,18 @@ export function useSignIn(): SignIn {
   return {
     codeRequest,
     expiredUser,
+    unsentCounts,
     isBusy,
     error,
     sendCode: (email) =>
       runRequest(async () => {
-        await requestCode(new Api(httpClient, options), email);
+        await requestCode(api, email);
         verifiedToken.current = null;
         sessionStore.setState({ codeRequest: { email, sentAt: clock.getTime().getTime() } });
       }),
     submitCode: (email, code) =>
       runRequest(async () => {
-        verifiedToken.current ??= await verifyCode(new Api(httpClient, options), { email, code });
+        verifiedToken.current ??= await verifyCode(api, { email, code });
         const token = verifiedToken.current;
         const profile = await getProfile(new Api(httpClient, { ...options, token }));
         sessionStore.setState({
@@ -72,29 +77,4 @@ export function useSignIn(): SignIn {
       sessionStore.setState({ codeRequest: null });
     },
   };
-}
-
-export function useSecondsUntilResend(sentAt: number): number {
-  const { clock } = useServices();
-  const [now, setNow] = useState(() => clock.getTime().getTime());
-  const elapsedSeconds = Math.floor(Math.max(0, now - sentAt) / 1000);
-  const remainingSeconds = Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
-  useEffect(() => {
-    if (remainingSeconds === 0) return undefined;
-    return clock.schedule(() => setNow(clock.getTime().getTime()), 1000);
-  }, [clock, now, remainingSeconds]);
-  return remainingSeconds;
-}
-
-/** Counts the forms that a student whose session has ended still has on this device. */
-export function useUndeliveredCount(user: SessionState['expiredUser']): number {
-  const { getDatabase } = useServices();
-  const [count, setCount] = useState(0);
-  useEffect(() => {
-    if (user?.role !== 'student') return;
-    getDatabase(() => undefined)
-      .then((database) => countUnsentForms(database, user.id))
-      .then(setCount, () => setCount(0));
-  }, [getDatabase, user]);
-  return count;
 }

@@ -10,12 +10,13 @@ import { Logo } from '@/components/ui/Logo';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LanguageSelector } from '@/features/profile/components/LanguageSelector';
+import { describeUnsentWork } from '@/features/sync/unsentWork';
 import { KeyboardScrollView } from '@/platform/keyboard';
 import { defineStyles, spacing, useIsWideLayout } from '@/theme';
 
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';
-import { useSignIn, useUndeliveredCount } from '../hooks/useSignIn';
+import { useSignIn } from '../hooks/useSignIn';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,9 +24,8 @@ export function SignInScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const signIn = useSignIn();
-  const { codeRequest, expiredUser } = signIn;
+  const { codeRequest, expiredUser, unsentCounts } = signIn;
   const [email, setEmail] = useState(codeRequest?.email ?? expiredUser?.email ?? '');
-  const undeliveredCount = useUndeliveredCount(expiredUser);
 
   const brand = (
     <Column gap="xs" style={styles.brand}>
@@ -52,9 +52,7 @@ export function SignInScreen(): ReactElement {
               tone="warning"
               icon="information-circle"
               title={t('signIn.sessionEnded')}
-              message={
-                undeliveredCount > 0 ? t('signIn.undelivered', { count: undeliveredCount }) : null
-              }
+              message={unsentCounts && describeUnsentWork(t, unsentCounts)}
             />
           )}
           {codeRequest ? (

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { FieldDefinition } from '@/api/types';
 import { TextField } from '@/components/ui/TextField';
+import { OpenWork } from '@/features/home/components/OpenWork';
 import { expectText, launchAppAs, openTab, press, startForm, typeInto } from '@tests/support/app';
 import {
   BIRTH_FIELDS,
@@ -14,6 +15,10 @@ import { buildDraft, TestDevice } from '@tests/support/TestDevice';
 
 jest.mock('@/components/ui/TextField', () => ({
   TextField: jest.fn(jest.requireActual('@/components/ui/TextField').TextField),
+}));
+
+jest.mock('@/features/home/components/OpenWork', () => ({
+  OpenWork: jest.fn(jest.requireActual('@/features/home/components/OpenWork').OpenWork),
 }));
 
 const MODE_FIELD: FieldDefinition = {
@@ -60,6 +65,32 @@ test('a note is in the database file within a second of typing', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Skin to skin');
 });
 
+test('an autosave does not render the screen below the editor', async () => {
+  const { device } = await openEditor();
+  await typeInto('Note', 'Skin to skin');
+  jest.mocked(OpenWork).mockClear();
+  await act(async () => device.clock.advance(999));
+  await expectText('Draft saved on this device');
+  expect(OpenWork).not.toHaveBeenCalled();
+});
+
+test('a valid Submit renders no field', async () => {
+  await openEditor();
+  await typeInto('Birth weight', '3250');
+  jest.mocked(TextField).mockClear();
+  await press('Submit');
+  await expectText('Form saved for upload');
+  expect(TextField).not.toHaveBeenCalled();
+});
+
+test('an error disappears when its answer is corrected', async () => {
+  await openEditor();
+  await press('Submit');
+  await expectText('This needs an answer');
+  await typeInto('Birth weight', '3250');
+  await waitFor(() => expect(screen.queryByText('This needs an answer')).toBeNull());
+});
+
 test('leaving the editor saves the draft at once', async () => {
   await openEditor();
   await typeInto('Note', 'Skin to skin');
@@ -70,7 +101,7 @@ test('leaving the editor saves the draft at once', async () => {
 test('an untouched form leaves no draft', async () => {
   const { department, device } = await openEditor();
   await press('Back');
-  expect((await device.openLogbook(department.student)).countUnsent()).toBe(0);
+  expect((await device.openLogbook(department.student)).countUnsent().formCount).toBe(0);
 });
 
 test('a draft is deleted after confirmation', async () => {

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DateField } from '@/components/composite/DateField';
 import { Banner } from '@/components/feedback/Banner';
-import { useSnackbar } from '@/components/feedback/Snackbar';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
@@ -22,26 +19,15 @@ import { playHaptic } from '@/platform/haptics';
 import { useStudentData } from '@/providers/studentDataContext';
 
 import { useAutosave } from '../hooks/useAutosave';
+import { useConfirmAndClose } from '../hooks/useConfirmAndClose';
 import { useDeleteDraft } from '../hooks/useDeleteDraft';
 import { usePlacement } from '../hooks/useLogbook';
 import { useScrollToField } from '../hooks/useScrollToField';
 import { FormNotice } from './FormNotice';
 import { MatchedGoals } from './MatchedGoals';
 
-// A hidden app paints nothing.
-const PAINT_TIMEOUT_MS = 200;
-
-function waitForNextPaint(): Promise<void> {
-  return new Promise((resolve) => {
-    requestAnimationFrame(() => setTimeout(resolve));
-    setTimeout(resolve, PAINT_TIMEOUT_MS);
-  });
-}
-
 export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
   const today = useFormatter().getToday();
   const { logbook, syncEngine } = useStudentData();
   const serverCopy = useStore(logbook.state, (state) => state.serverCopies.get(draft.id));
@@ -50,7 +36,7 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
     () => draft.template.fields.filter(({ key }) => !serverCopy?.redacted_keys.includes(key)),
     [draft.template, serverCopy],
   );
-  const { control, subscribe, setError, handleSubmit } = useAnswerForm(fields, draft.values);
+  const { control, subscribe, setError, validateAnswers } = useAnswerForm(fields, draft.values);
   const { writer, saveState } = useAutosave(draft);
   const { scrollRef, contentRef, registerField, scrollToField } = useScrollToField();
   const deleteDraft = useDeleteDraft(draft.id);
@@ -58,6 +44,7 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
   const needsStartDate =
     draft.notice?.code === 'started_on_out_of_range' || draft.startedOn > today;
   const allowLeaving = useUnsavedChangesGuard(saveState === 'failed');
+  const confirmAndClose = useConfirmAndClose(allowLeaving);
 
   useEffect(() => {
     const serverErrors = Object.entries(draft.notice?.fieldErrors ?? {});
@@ -68,32 +55,21 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
     });
   }, [draft.notice, setError, subscribe, writer]);
 
-  /** Paints the confirmation before the screen below renders, which is slow with many forms. */
-  async function confirmAndClose(message: string): Promise<void> {
-    showSnackbar(message);
-    await waitForNextPaint();
-    Keyboard.dismiss();
-    allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   async function saveDraft(): Promise<void> {
     writer.update({});
-    if (await writer.flush()) await confirmAndClose(t('editor.saved'));
+    if (await writer.flush()) confirmAndClose(t('editor.saved'));
   }
 
-  const submit = handleSubmit(
-    async () => {
-      if (!(await writer.submit())) return;
-      await confirmAndClose(t('editor.submitted'));
-      void syncEngine.synchronize();
-    },
-    (errors) => {
+  async function submit(): Promise<void> {
+    const [firstInvalidKey] = await validateAnswers();
+    if (firstInvalidKey) {
       playHaptic('error');
-      const firstInvalidField = fields.find(({ key }) => key in errors);
-      if (firstInvalidField) scrollToField(firstInvalidField.key);
-    },
-  );
+      scrollToField(firstInvalidKey);
+    } else if (await writer.submit()) {
+      confirmAndClose(t('editor.submitted'));
+      void syncEngine.synchronize();
+    }
+  }
 
   const deleteAction = {
     icon: 'trash-outline' as const,

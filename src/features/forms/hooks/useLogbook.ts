@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useStoreWhileFocused } from '@/features/sync/hooks/useStoreWhileFocused';
 import { useFormatter } from '@/hooks/useFormatter';
 import { findForm, listForms, type StudentForm } from '@/offline/forms';
 import { listPlacements, type Placement } from '@/offline/placements';
@@ -22,14 +23,13 @@ export function usePlacement(enrollmentId: string | undefined): Placement | unde
   return usePlacements().find(({ enrollment }) => enrollment.id === enrollmentId);
 }
 
-/** Deferred, so that listing hundreds of forms never delays a keystroke or a confirmation. */
 export function useForms(): StudentForm[] {
-  const state = useDeferredValue(useStore(useStudentData().logbook.state));
+  const state = useStoreWhileFocused(useStudentData().logbook.state);
   return useMemo(() => listForms(state), [state]);
 }
 
 export function useStudentForm(formId: string): StudentForm | undefined {
-  const state = useStore(useStudentData().logbook.state);
+  const state = useStoreWhileFocused(useStudentData().logbook.state);
   return useMemo(() => findForm(state, formId), [state, formId]);
 }
 

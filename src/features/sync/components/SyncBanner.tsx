@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/feedback/Banner';
 import { joinDetails } from '@/domain/text';
@@ -8,18 +7,22 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useStudentData } from '@/providers/studentDataContext';
 
+import { useStoreWhileFocused } from '../hooks/useStoreWhileFocused';
+
+function countQueued(itemById: ReadonlyMap<string, { status: string }>): number {
+  return [...itemById.values()].filter(({ status }) => status === 'queued').length;
+}
+
 export function SyncBanner(): ReactElement {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const { logbook, problemReports, syncEngine } = useStudentData();
-  const { isSyncing, error, isDeviceClockWrong } = useStore(syncEngine.status);
-  const formCount = useStore(logbook.state, () => logbook.listQueued().length);
-  const reportCount = useStore(
-    problemReports.state,
-    () => problemReports.listByStatus('queued').length,
-  );
+  const { isSyncing, error, isDeviceClockWrong } = useStoreWhileFocused(syncEngine.status);
+  const { catalog, localCopies } = useStoreWhileFocused(logbook.state);
+  const { reports } = useStoreWhileFocused(problemReports.state);
+  const formCount = countQueued(localCopies);
+  const reportCount = countQueued(reports);
   const queuedCount = formCount + reportCount;
-  const hasCatalog = useStore(logbook.state, ({ catalog }) => catalog !== null);
   const action = { isLoading: isSyncing, onPress: () => void syncEngine.synchronize() };
   const isOffline = !useIsConnected() || error?.code === 'network_error';
   return (
@@ -44,7 +47,7 @@ export function SyncBanner(): ReactElement {
           action={{ ...action, label: t('sync.sendNow') }}
         />
       )}
-      {queuedCount === 0 && (error || isOffline) && hasCatalog && (
+      {queuedCount === 0 && (error || isOffline) && catalog && (
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"

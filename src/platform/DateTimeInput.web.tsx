@@ -6,6 +6,9 @@ import { fonts, radii, spacing, usePalette } from '@/theme';
 
 import type { DateTimeInputProps } from './DateTimeInput';
 
+// A click anywhere opens the picker, and `03:10 PM` needs the icon's width in a half-width field.
+const HIDE_PICKER_ICON_CSS = 'input::-webkit-calendar-picker-indicator { display: none }';
+
 /** The browser's input lies over the formatted value, and becomes visible while it has focus. */
 export function DateTimeInput(props: DateTimeInputProps): ReactElement {
   const { mode, label, value, displayText, maxDate, isInvalid, onChange } = props;
@@ -19,6 +22,9 @@ export function DateTimeInput(props: DateTimeInputProps): ReactElement {
         text={displayText}
         isInvalid={isInvalid}
       />
+      <style href="date-time-input" precedence="default">
+        {HIDE_PICKER_ICON_CSS}
+      </style>
       <input
         type={mode}
         aria-label={label}

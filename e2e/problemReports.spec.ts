@@ -6,7 +6,7 @@ import { expect, test } from './support/fixtures';
 
 async function describeProblem(page: Page) {
   await press(page, 'Report a problem');
-  await page.getByRole('radio', { name: 'The app' }).click();
+  await page.getByRole('radio', { name: 'App error' }).click();
   await typeInto(page, 'What happened?', 'The form froze.');
 }
 

@@ -43,7 +43,7 @@ async function describeProblem() {
   enableNativeUploads(device.network);
   await openTab('Help');
   await press('Report a problem');
-  await press('The app', 'radio');
+  await press('App error', 'radio');
   await typeInto('What happened?', 'The form froze.');
   return device;
 }
@@ -149,6 +149,16 @@ test('a refused report keeps its text, and can be sent without its image', async
   await press('Send');
   await expectText('Open');
   expect(await listReports()).toMatchObject([{ text: 'The form froze.', image_path: null }]);
+});
+
+test('a refused report is deleted after confirmation', async () => {
+  mockEncoder(btoa('not an image'));
+  await describeProblem();
+  await attachFromGallery();
+  await press('Send');
+  await press('Delete report');
+  await press('Delete');
+  await expectText('No problems reported');
 });
 
 test('the head replies and changes the status', async () => {

@@ -1,36 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ApiError } from '@/api/ApiError';
 import { Banner } from '@/components/feedback/Banner';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
 import type { OwnReport } from '../hooks/useOwnReports';
-import { ProblemStatusPill } from './ProblemStatusPill';
+import { RefusalNotice } from './RefusalNotice';
+import { ReportHeading } from './ReportHeading';
 
 export function OwnReportRow({ report }: { report: OwnReport }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
-  const describeError = useErrorMessage();
   const { refusal, reply } = report;
   return (
     <Column gap="sm" style={styles.row}>
-      <Row>
-        <Column gap="none" shouldFill>
-          <Text variant="strong">{t(`help.categories.${report.category}`)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {formatter.formatTimestamp(report.createdAt)}
-          </Text>
-        </Column>
-        <ProblemStatusPill status={report.status} />
-      </Row>
+      <ReportHeading
+        title={t(`help.categories.${report.category}`)}
+        details={formatter.formatTimestamp(report.createdAt)}
+        status={report.status}
+      />
       <Text>{report.text}</Text>
       {reply ? (
         <Banner
@@ -40,16 +32,7 @@ export function OwnReportRow({ report }: { report: OwnReport }): ReactElement {
           message={reply}
         />
       ) : null}
-      {refusal && (
-        <Banner
-          tone="danger"
-          title={describeError(new ApiError(refusal.code, null, refusal.details))}
-          action={{
-            label: t('common.edit'),
-            onPress: () => navigation.navigate('ProblemReportForm', { draftId: report.id }),
-          }}
-        />
-      )}
+      {refusal && <RefusalNotice reportId={report.id} refusal={refusal} />}
     </Column>
   );
 }

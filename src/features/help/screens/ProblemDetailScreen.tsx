@@ -49,7 +49,6 @@ function ReplyForm({ report }: { report: ProblemReport }): ReactElement {
           </Column>
         </Row>
         <Text selectable>{report.text}</Text>
-        {report.image_path && <StoredScreenshot imagePath={report.image_path} />}
       </Card>
       <Card>
         <ControlledChipField
@@ -67,6 +66,11 @@ function ReplyForm({ report }: { report: ProblemReport }): ReactElement {
           maxLength={MAX_PROBLEM_TEXT_LENGTH}
         />
       </Card>
+      {report.image_path && (
+        <Card title={t('help.screenshot.alt')}>
+          <StoredScreenshot imagePath={report.image_path} />
+        </Card>
+      )}
     </FormScreen>
   );
 }

@@ -1,20 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/composite/ListRow';
 import { RecordList } from '@/components/composite/RecordList';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { Chip, ChipBar } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/domain/text';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { ScreenProps } from '@/navigation/types';
 
-import { ProblemStatusPill } from '../components/ProblemStatusPill';
+import { InboxRow } from '../components/InboxRow';
 import { useProblemReports } from '../hooks/useProblemInbox';
-import type { ProblemReport, ProblemStatus } from '../types';
+import type { ProblemStatus } from '../types';
 
 const FILTERS = ['unresolved', 'closed'] as const;
 const STATUSES_BY_FILTER: Record<(typeof FILTERS)[number], ProblemStatus[]> = {
@@ -22,13 +17,10 @@ const STATUSES_BY_FILTER: Record<(typeof FILTERS)[number], ProblemStatus[]> = {
   closed: ['closed'],
 };
 
-export function ProblemInboxScreen({ navigation }: ScreenProps<'ProblemInbox'>): ReactElement {
+export function ProblemInboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('unresolved');
   const reports = useProblemReports(STATUSES_BY_FILTER[filter]);
-  const openReport = ({ id }: ProblemReport): void =>
-    navigation.navigate('ProblemDetail', { reportId: id });
 
   return (
     <Screen title={t('help.inbox.title')}>
@@ -49,19 +41,7 @@ export function ProblemInboxScreen({ navigation }: ScreenProps<'ProblemInbox'>):
         getKey={({ id }) => id}
         onRefresh={reports.refetch}
         onEndReached={reports.loadMore}
-        renderRow={(report) => (
-          <ListRow
-            title={report.reporter_name}
-            subtitle={joinDetails(
-              t(`help.categories.${report.category}`),
-              formatter.formatShortDate(formatter.getDateOf(report.created_at)),
-              report.image_path && t('help.screenshot.alt'),
-            )}
-            footnote={<Text numberOfLines={2}>{report.text}</Text>}
-            trailing={<ProblemStatusPill status={report.status} />}
-            onPress={() => openReport(report)}
-          />
-        )}
+        renderRow={(report) => <InboxRow report={report} />}
         placeholder={
           reports.data ? (
             <EmptyPlaceholder

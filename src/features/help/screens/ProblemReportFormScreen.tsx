@@ -4,10 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ControlledChipField, ControlledTextField } from '@/components/composite/controlledFields';
-import { useConfirmation } from '@/components/feedback/Confirmation';
-import { useSnackbar } from '@/components/feedback/Snackbar';
 import { FormScreen } from '@/components/layout/FormScreen';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { ScreenProps } from '@/navigation/types';
 import type { LocalProblemReport } from '@/offline/ProblemReportQueue';
@@ -21,13 +18,10 @@ const PROBLEM_CATEGORIES: ProblemCategory[] = ['app_error', 'form_content', 'pla
 
 type ReportValues = Pick<LocalProblemReport, 'category' | 'text' | 'screenshotBase64'>;
 
-export function ProblemReportFormScreen(props: ScreenProps<'ProblemReportForm'>): ReactElement {
-  const { route, navigation } = props;
+export function ProblemReportFormScreen({ route }: ScreenProps<'ProblemReportForm'>): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { problemReports, syncEngine } = useStudentData();
-  const requestConfirmation = useConfirmation();
-  const showSnackbar = useSnackbar();
   const [draft] = useState(() =>
     problemReports.listByStatus('draft').find(({ id }) => id === route.params?.draftId),
   );
@@ -43,19 +37,6 @@ export function ProblemReportFormScreen(props: ScreenProps<'ProblemReportForm'>)
   async function queueReport(values: ReportValues): Promise<void> {
     await problemReports.enqueue({ ...values, id, createdAt: clock.getTime().toISOString() });
     void syncEngine.synchronize();
-  }
-
-  async function deleteDraft(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('help.form.deleteTitle'),
-      message: t('help.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await problemReports
-      .deleteDraft(id)
-      .then(navigation.goBack, () => showSnackbar(t('errors.unknown'), 'error'));
   }
 
   return (
@@ -93,9 +74,6 @@ export function ProblemReportFormScreen(props: ScreenProps<'ProblemReportForm'>)
         name="screenshotBase64"
         render={({ field }) => <ScreenshotPicker base64={field.value} onChange={field.onChange} />}
       />
-      {draft && (
-        <Button variant="dangerOutline" label={t('help.form.delete')} onPress={deleteDraft} />
-      )}
     </FormScreen>
   );
 }

@@ -10,10 +10,10 @@ export const help = {
       'Trouble with the app, a form or your placement? You can report it even without signal.',
   },
   categories: {
-    app_error: 'The app',
-    form_content: 'A form',
+    app_error: 'App error',
+    form_content: 'Form content',
     placement: 'Placement',
-    other: 'Something else',
+    other: 'Other',
   },
   status: {
     draft: 'Not sent',

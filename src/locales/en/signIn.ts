@@ -5,7 +5,7 @@ export const signIn = {
     'Enter the e-mail address that your department has for you. We will send you a code.',
   sendCode: 'Send code',
   checkEmail: 'Check your e-mail',
-  codeSent: 'We sent a 6-digit code to {{email}}',
+  codeSent: 'We sent a 6-digit code to <email />',
   code: '6-digit code',
   changeEmail: 'Change e-mail',
   resend: 'Send again',

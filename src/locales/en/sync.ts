@@ -6,7 +6,7 @@ export const sync = {
   savedOnDevice: 'Saved on this device',
   sendNow: 'Send now',
   notUpdated: 'Could not update',
-  worksOffline: 'You can still fill in forms.',
+  worksOffline: 'You can keep working.',
   unsent: {
     forms_one: '{{count}} form',
     forms_other: '{{count}} forms',

@@ -13,8 +13,8 @@ export const fields = {
     below_min: 'En az {{min}} girin',
     above_max: 'En çok {{max}} girin',
     future_date: 'Bugünü ya da daha önceki bir günü seçin',
-    national_id: 'T.C. kimlik numarasını silin. Staj defteri hastanın kimliğini içermemelidir.',
-    invalid_row: 'İşaretli gözlemleri düzeltin',
-    too_many_rows: 'En çok {{maxRowCount}} gözlem kaydedin',
+    national_id: 'T.C. kimlik numarasını silin. Uygulama defteri hastanın kimliğini içermemelidir.',
+    invalid_row: 'İşaretli izlemleri düzeltin',
+    too_many_rows: 'En çok {{maxRowCount}} izlem kaydedin',
   },
 };

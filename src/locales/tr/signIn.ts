@@ -4,7 +4,7 @@ export const signIn = {
   introduction: 'Bölümünüzde kayıtlı e-posta adresinizi girin. Size bir kod göndereceğiz.',
   sendCode: 'Kod gönder',
   checkEmail: 'E-postanızı kontrol edin',
-  codeSent: '{{email}} adresine 6 haneli bir kod gönderdik',
+  codeSent: '<email /> adresine 6\u00a0haneli bir kod gönderdik',
   code: '6 haneli kod',
   changeEmail: 'E-postayı değiştir',
   resend: 'Yeniden gönder',

@@ -6,7 +6,7 @@ export const sync = {
   savedOnDevice: 'Bu cihaza kaydedildi',
   sendNow: 'Şimdi gönder',
   notUpdated: 'Güncellenemedi',
-  worksOffline: 'Form doldurmaya devam edebilirsiniz.',
+  worksOffline: 'Çalışmaya devam edebilirsiniz.',
   unsent: {
     forms_one: '{{count}} form',
     forms_other: '{{count}} form',

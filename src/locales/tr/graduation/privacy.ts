@@ -2,7 +2,8 @@ export const privacy = {
   contactDetails: 'Bu bir telefon numarasına ya da e-posta adresine benziyor. Hastaya aitse silin.',
   label: {
     title: 'Bu alan hastanın kimliğini açığa çıkarabilir',
-    message: 'Staj defterinde hastanın adı, kimlik numarası, adresi ya da telefonu bulunmamalıdır.',
+    message:
+      'Uygulama defterinde hastanın adı, kimlik numarası, adresi ya da telefonu bulunmamalıdır.',
   },
   redact: {
     open: 'Hasta bilgisini kaldır',

@@ -14,6 +14,17 @@ async function startBirthRecord({ page, text }: SceneContext) {
   await press(page, /^Birth record/);
 }
 
+async function getCorrectionPath(account: Account) {
+  return `forms/${await findSubmissionId(account, 'rejected')}/edit`;
+}
+
+/** Leaves one form queued. Its upload fails, so the server's data does not change. */
+async function queueCorrection({ page, text }: SceneContext) {
+  await page.route('**/submissions/*', (route) => route.abort());
+  await press(page, text.editor.resubmit);
+  await page.getByText(text.sync.savedOnDevice, { exact: true }).waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'sign-in', role: null, path: '' },
   {
@@ -26,6 +37,17 @@ export const scenes: Scene[] = [
       await typeInto(page, text.signIn.code, '482');
     },
   },
+  {
+    name: 'sign-in-error',
+    role: null,
+    path: '',
+    async prepare({ page, text }) {
+      await typeInto(page, text.common.email, 'elif.example.edu');
+      await press(page, text.signIn.sendCode);
+      await page.getByText(text.validation.email).waitFor();
+    },
+  },
+  { name: 'home-queued', role: 'student', path: getCorrectionPath, prepare: queueCorrection },
   { name: 'home', role: 'student', path: 'home', hasStates: true },
   { name: 'forms', role: 'student', path: 'forms', hasStates: true },
   { name: 'template-picker', role: 'student', path: 'forms/new', hasStates: true },
@@ -43,6 +65,23 @@ export const scenes: Scene[] = [
     role: 'student',
     path: async (account) => `forms/${await findSubmissionId(account, 'rejected')}`,
   },
+  { name: 'form-correction', role: 'student', path: getCorrectionPath },
+  {
+    name: 'form-approved',
+    role: 'student',
+    path: async (account) => `forms/${await findSubmissionId(account, 'approved')}`,
+  },
+  { name: 'form-missing', role: 'student', path: 'forms/unknown' },
+  {
+    name: 'form-delete',
+    role: 'student',
+    path: 'home',
+    async prepare(context) {
+      await startBirthRecord(context);
+      await context.page.getByLabel('Time', { exact: true }).fill('03:10');
+      await press(context.page, context.text.forms.delete.action);
+    },
+  },
   { name: 'goals', role: 'student', path: 'goals', hasStates: true },
   { name: 'profile', role: 'student', path: 'profile' },
   {
@@ -50,5 +89,15 @@ export const scenes: Scene[] = [
     role: 'student',
     path: 'profile',
     prepare: ({ page, text }) => press(page, text.profile.signOut),
+  },
+  {
+    name: 'sign-out-unsent',
+    role: 'student',
+    path: getCorrectionPath,
+    async prepare(context) {
+      await queueCorrection(context);
+      await press(context.page, context.text.profile.title);
+      await press(context.page, context.text.profile.signOut);
+    },
   },
 ];

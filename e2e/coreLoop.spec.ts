@@ -96,8 +96,12 @@ test('an empty required field blocks Submit and is highlighted', async ({
 
 test('a count on Home opens Forms with its filter in view', async ({ department, openApp }) => {
   await department.reject(await department.submit());
+  await department.submit();
   const page = await openApp(department.student, { path: 'forms' });
-  await expectText(page, 'Rejected (1)');
+  await page.setViewportSize({ width: 320, height: 780 });
+  await startForm(page);
+  await press(page, 'Save draft');
+  await expectText(page, 'Drafts (1)');
   await openTab(page, 'Home');
   await press(page, /Rejected/);
   await expect(page.getByRole('radio', { name: 'Rejected (1)' })).toBeInViewport({ ratio: 1 });

@@ -16,6 +16,10 @@ export function matchGoalIds(rules: GoalRule[], answers: Answers): string[] {
     .map((rule) => rule.goal_id);
 }
 
+export function sortUnmetFirst(goals: GoalProgress[]): GoalProgress[] {
+  return [...goals].sort((a, b) => Number(a.is_met) - Number(b.is_met));
+}
+
 export interface GoalSummary {
   metCount: number;
   goalCount: number;

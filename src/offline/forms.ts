@@ -64,6 +64,15 @@ export function findForm(state: LogbookState, id: string): StudentForm | undefin
   };
 }
 
+/** Whether the last attempt to send this form ended in a refusal, a server error or a conflict. */
+export function isUndelivered({ localCopy, hasConflict }: StudentForm): boolean {
+  return Boolean(localCopy?.notice) || hasConflict;
+}
+
+export function filterByStatus(forms: StudentForm[], status: FormStatus): StudentForm[] {
+  return forms.filter((form) => form.status === status);
+}
+
 function getSortKey({ careDate, careTime, updatedAt }: StudentForm): string {
   return `${careDate} ${careTime ?? '00:00'} ${updatedAt}`;
 }

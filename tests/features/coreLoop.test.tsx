@@ -56,6 +56,7 @@ test('the student sees the rejected status and the reason', async () => {
 
   screen.unmount();
   await launchAppAs(department.student);
+  await openTab('Forms');
   await press(/Birth record/);
   await expectText('Rejected');
   await expectText('Check the weight.');
@@ -65,6 +66,7 @@ test('a corrected form is pending again, with its history', async () => {
   const submission = await department.submit({ weight: 325 });
   await department.reject(submission);
   await launchAppAs(department.student);
+  await openTab('Forms');
   await press(/Birth record/);
   await press('Edit and resubmit');
   await typeInto('Birth weight', '3250');

@@ -1,14 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
-import {
-  BIRTH_FIELDS,
-  createDepartment,
-  createEmptyDepartment,
-  createInternship,
-  enrolStudent,
-  getDate,
-} from '@tests/support/department';
+import { BIRTH_FIELDS, createDepartment, getDate } from '@tests/support/department';
 import { buildDraft, TestDevice } from '@tests/support/TestDevice';
 
 test('the status filter shows only the forms with that status', async () => {
@@ -20,6 +16,15 @@ test('the status filter shows only the forms with that status', async () => {
   await press('Approved (1)', 'radio');
   await expectText('3,100 g');
   expect(screen.queryByText('3,200 g')).toBeNull();
+});
+
+test('a status that no form has gets no filter', async () => {
+  const department = await createDepartment();
+  await department.submit();
+  await launchAppAs(department.student);
+  await openTab('Forms');
+  await expectText('Pending (1)');
+  expect(screen.queryByText(/^Drafts/)).toBeNull();
 });
 
 test('forms of one day are listed by their time, latest first', async () => {
@@ -55,13 +60,6 @@ test('no form can be started after the internship has ended', async () => {
   expect(screen.queryByRole('button', { name: 'New form' })).toBeNull();
 });
 
-test('Home invites a first form when there is no form and no goal', async () => {
-  const head = await createEmptyDepartment();
-  await createInternship(head);
-  await launchAppAs(await enrolStudent(head, 'Elif Kaya'));
-  await expectText('No forms yet — start your first form');
-});
-
 test('a conflict draft shows its notice and both versions', async () => {
   const department = await createDepartment();
   const { id } = await department.submit({ weight: 3100 });
@@ -72,6 +70,13 @@ test('a conflict draft shows its notice and both versions', async () => {
   await press(/Not delivered/);
   for (const text of ['Another version was sent first', '3,100 g', '3,200 g'])
     await expectText(text);
+});
+
+test('a form that this device lacks is explained', async () => {
+  const { student } = await createDepartment();
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`pinard://app/forms/${randomUUID()}`);
+  await launchAppAs(student);
+  await expectText('This form is not in your logbook');
 });
 
 test('a list of 2,000 forms mounts only the visible rows', async () => {

@@ -91,7 +91,7 @@ export function AnswerList({ fields, ...props }: AnswerListProps): ReactElement 
 
 const useStyles = defineStyles((palette) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  label: { paddingRight: spacing.sm },
+  label: { flexGrow: 1, flexBasis: '40%', paddingRight: spacing.sm },
   noteLabel: { width: '100%' },
   answer: { flexShrink: 1 },
   previous: { textDecorationLine: 'line-through' },

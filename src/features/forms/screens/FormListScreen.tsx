@@ -11,7 +11,7 @@ import { FirstSyncPlaceholder } from '@/features/sync/components/FirstSyncPlaceh
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps, TabParamList } from '@/navigation/types';
-import type { StudentForm } from '@/offline/forms';
+import { filterByStatus, type StudentForm } from '@/offline/forms';
 import { useStudentData } from '@/providers/studentDataContext';
 
 import { FormRow } from '../components/FormRow';
@@ -52,9 +52,12 @@ export function FormListScreen({ route }: ScreenProps<'Forms'>): ReactElement {
   const newFormAction = useNewFormAction();
   const selectedStatus = route.params?.status;
   const today = formatter.getToday();
-  const listByStatus = (status: FormStatus | undefined): StudentForm[] =>
-    status ? forms.filter((form) => form.status === status) : forms;
-  const sections = groupByCareDate(listByStatus(selectedStatus)).map(([date, items]) => ({
+  const filters = STATUSES.map((status) => ({
+    status,
+    count: filterByStatus(forms, status).length,
+  })).filter(({ status, count }) => count > 0 || status === selectedStatus);
+  const shownForms = selectedStatus ? filterByStatus(forms, selectedStatus) : forms;
+  const sections = groupByCareDate(shownForms).map(([date, items]) => ({
     title: date === today ? t('common.today') : formatter.formatWeekday(date),
     items,
   }));
@@ -81,10 +84,10 @@ export function FormListScreen({ route }: ScreenProps<'Forms'>): ReactElement {
                   isSelected={!selectedStatus}
                   onPress={() => navigation.setParams({ status: undefined })}
                 />
-                {STATUSES.map((status) => (
+                {filters.map(({ status, count }) => (
                   <Chip
                     key={status}
-                    label={`${t(`forms.filters.${status}`)} (${listByStatus(status).length})`}
+                    label={`${t(`forms.filters.${status}`)} (${count})`}
                     isSelected={status === selectedStatus}
                     onPress={() => navigation.setParams({ status })}
                   />

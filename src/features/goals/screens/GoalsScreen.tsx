@@ -2,13 +2,14 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FormStatus } from '@/api/types';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { RowCard } from '@/components/ui/Card';
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { summarizeGoals } from '@/domain/goals';
+import { sortUnmetFirst, summarizeGoals } from '@/domain/goals';
 import { joinDetails } from '@/domain/text';
 import { useCatalog, useForms, usePlacements } from '@/features/forms/hooks/useLogbook';
 import { GraduationHero, OwnGraduation } from '@/features/graduation/components/OwnGraduation';
@@ -25,7 +26,7 @@ function GoalsHero({ placement }: { placement: Placement }): ReactElement {
   const { t } = useTranslation();
   const { metCount, goalCount, progressPercent } = summarizeGoals(placement.goals);
   const forms = useForms().filter(({ enrollmentId }) => enrollmentId === placement.enrollment.id);
-  const countForms = (status: string): number =>
+  const countForms = (status: FormStatus): number =>
     forms.filter(({ serverCopy }) => serverCopy?.status === status).length;
   const totals = joinDetails(
     t('goals.approved', { count: countForms('approved') }),
@@ -64,7 +65,7 @@ function InternshipGoals({ placements, placement, onSelect }: InternshipGoalsPro
       )}
       {placement?.goals.length ? (
         <RowCard>
-          {placement.goals.map((goal) => (
+          {sortUnmetFirst(placement.goals).map((goal) => (
             <GoalProgressRow key={goal.id} goal={goal} />
           ))}
         </RowCard>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,20 +7,19 @@ import { SectionHeading } from '@/components/composite/SectionHeading';
 import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { isAnswered } from '@/domain/answers';
-import { useOpenForm } from '@/features/forms/hooks/useFormNavigation';
-import type { StudentForm } from '@/offline/forms';
+import { isUndelivered, type StudentForm } from '@/offline/forms';
 
 const MAX_ROW_COUNT = 4;
 
-/** The rejected forms and drafts that wait for the student. */
+/** The rejected forms and drafts that wait for the student. Each opens in the editor if it can. */
 export function OpenWork({ forms }: { forms: StudentForm[] }): ReactElement | null {
   const { t } = useTranslation();
-  const openForm = useOpenForm();
+  const navigation = useNavigation();
   if (forms.length === 0) return null;
 
   function describeForm(form: StudentForm): string {
     if (form.status === 'rejected') return `“${form.serverCopy?.review_comment}”`;
-    if (form.localCopy?.notice || form.hasConflict) return t('forms.notice.refused');
+    if (isUndelivered(form)) return t('forms.notice.refused');
     const { fields } = form.template;
     const answeredCount = fields.filter(({ key }) => isAnswered(form.values[key])).length;
     return t('home.draftProgress', { answeredCount, fieldCount: fields.length });
@@ -41,7 +41,11 @@ export function OpenWork({ forms }: { forms: StudentForm[] }): ReactElement | nu
             }
             title={form.template.title}
             subtitle={describeForm(form)}
-            onPress={() => openForm(form)}
+            onPress={() =>
+              navigation.navigate(form.hasConflict ? 'FormDetail' : 'FormEditor', {
+                formId: form.id,
+              })
+            }
           />
         ))}
       </RowCard>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FormStatus } from '@/api/types';
 import { CountTile, CountTileRow } from '@/components/composite/CountTile';
 import { SectionHeading } from '@/components/composite/SectionHeading';
 import { APPEARANCE_BY_STATUS } from '@/components/composite/StatusPill';
@@ -17,7 +16,7 @@ import { FirstSyncPlaceholder } from '@/features/sync/components/FirstSyncPlaceh
 import { SyncBanner } from '@/features/sync/components/SyncBanner';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
-import type { StudentForm } from '@/offline/forms';
+import { filterByStatus } from '@/offline/forms';
 import { useSession } from '@/providers/sessionContext';
 import { useStudentData } from '@/providers/studentDataContext';
 
@@ -35,9 +34,7 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'Home'>): ReactEle
   const placements = usePlacements();
   const forms = useForms();
   const [placement] = placements;
-  const listByStatus = (status: FormStatus): StudentForm[] =>
-    forms.filter((form) => form.status === status);
-  const correctableForms = listByStatus('rejected').filter(({ enrollmentId }) =>
+  const correctableForms = filterByStatus(forms, 'rejected').filter(({ enrollmentId }) =>
     placements.some(
       ({ enrollment, acceptsUploads }) => enrollment.id === enrollmentId && acceptsUploads,
     ),
@@ -70,7 +67,7 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'Home'>): ReactEle
                 key={status}
                 {...APPEARANCE_BY_STATUS[status]}
                 label={t(`forms.filters.${status}`)}
-                count={listByStatus(status).length}
+                count={filterByStatus(forms, status).length}
                 onPress={() => navigation.navigate('Tabs', { screen: 'Forms', params: { status } })}
               />
             ))}
@@ -83,7 +80,7 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'Home'>): ReactEle
             message={t('forms.empty.message')}
           />
         )}
-        <OpenWork forms={[...correctableForms, ...listByStatus('draft')]} />
+        <OpenWork forms={[...correctableForms, ...filterByStatus(forms, 'draft')]} />
         {nextGoal && (
           <>
             <SectionHeading

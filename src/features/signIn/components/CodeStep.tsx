@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
@@ -33,7 +33,12 @@ export function CodeStep({ signIn, email, sentAt }: CodeStepProps): ReactElement
       <Text variant="title" role="heading">
         {t('signIn.checkEmail')}
       </Text>
-      <Text color="textSecondary">{t('signIn.codeSent', { email })}</Text>
+      <Text color="textSecondary">
+        <Trans
+          i18nKey="signIn.codeSent"
+          components={{ email: <Text variant="strong">{email}</Text> }}
+        />
+      </Text>
       <CodeInput
         label={t('signIn.code')}
         value={code}

@@ -26,7 +26,7 @@ test('a report without camera access has no image, and the head sees it open', a
   const head = await openApp(department.head);
   await expectText(head, '1 problem report is unresolved');
   await press(head, 'Problems: 1');
-  await press(head, /Elif Kaya.*The form froze.*Open/);
+  await press(head, /Elif Kaya.*Open.*The form froze/);
   await head.getByRole('radio', { name: 'Closed' }).click();
   await expect(head.getByAltText('Screenshot')).toHaveCount(0);
   await typeInto(head, 'Reply', 'Fixed today.');

@@ -21,37 +21,32 @@ export function FormRow({ form }: { form: StudentForm }): ReactElement {
   const summary = summarizeAnswers(form.template.fields, form.values);
   return (
     <Touchable style={styles.row} onPress={() => openForm(form)}>
-      <IconTile name={form.template.icon} />
-      <Column gap="none" shouldFill>
-        <Row gap="xs" shouldWrap>
-          <Text variant="strong" style={styles.title}>
-            {form.template.title}
-          </Text>
-          <StatusPill status={form.status} />
-        </Row>
-        {summary ? (
-          <Text variant="caption" color="textSecondary">
-            {summary}
-          </Text>
-        ) : null}
-        {isUndelivered(form) && (
-          <Text variant="caption" tone="warning">
-            {t('forms.notice.refused')}
-          </Text>
-        )}
-      </Column>
+      <Row>
+        <IconTile name={form.template.icon} />
+        <Column gap="none" shouldFill>
+          <Row gap="xs" shouldWrap>
+            <Text variant="strong" style={styles.title}>
+              {form.template.title}
+            </Text>
+            <StatusPill status={form.status} />
+          </Row>
+          {summary ? (
+            <Text variant="caption" color="textSecondary">
+              {summary}
+            </Text>
+          ) : null}
+          {isUndelivered(form) && (
+            <Text variant="caption" tone="warning">
+              {t('forms.notice.refused')}
+            </Text>
+          )}
+        </Column>
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    outlineOffset: -2,
-  },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, outlineOffset: -2 },
   title: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -47,9 +47,9 @@ export const scenes: Scene[] = [
       await page.getByText(text.validation.email).waitFor();
     },
   },
-  { name: 'home-queued', role: 'student', path: getCorrectionPath, prepare: queueCorrection },
   { name: 'home', role: 'student', path: 'home', hasStates: true },
   { name: 'forms', role: 'student', path: 'forms', hasStates: true },
+  { name: 'forms-queued', role: 'student', path: getCorrectionPath, prepare: queueCorrection },
   { name: 'template-picker', role: 'student', path: 'forms/new', hasStates: true },
   {
     name: 'form-editor',

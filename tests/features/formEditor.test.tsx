@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { FieldDefinition } from '@/api/types';
 import { TextField } from '@/components/ui/TextField';
@@ -210,6 +210,14 @@ test('a draft started under a wrong clock can be corrected and sent', async () =
   fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, today);
   await closeIosWheel();
   expect(await submitAndRead(department)).toMatchObject({ started_on: getDate() });
+});
+
+test("the editor's URL opens a rejected form on a device that has not downloaded it yet", async () => {
+  const department = await createDepartment();
+  const { id } = await department.reject(await department.submit({ weight: 325 }));
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`pinard://app/forms/${id}/edit`);
+  await launchAppAs(department.student);
+  expect(await screen.findByLabelText('Birth weight')).toHaveDisplayValue('325');
 });
 
 test('a keystroke in a form of 100 fields renders only that field', async () => {

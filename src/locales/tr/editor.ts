@@ -10,7 +10,7 @@ export const editor = {
     saved: 'Taslak bu cihaza kaydedildi',
     failed: 'Kaydedilemedi',
   },
-  countsToward: 'Sayılacağı hedefler: {{titles}}',
+  countsToward: 'Sayıldığı hedefler: {{titles}}',
   countsTowardNothing: 'Bu yanıtlar henüz bir hedefe sayılmıyor',
   startedOn: 'Formu başlattığınız gün',
   startedOnHint: 'Staj tarihleri içinde olmalı, gelecekte olmamalıdır.',

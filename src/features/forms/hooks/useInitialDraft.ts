@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { useFormatter } from '@/hooks/useFormatter';
 import type { StackParams } from '@/navigation/types';
 import { findCareDateKey, findForm } from '@/offline/forms';
@@ -17,26 +15,24 @@ export function useInitialDraft(params: StackParams['FormEditor']): LocalSubmiss
   const { clock } = useServices();
   const formatter = useFormatter();
   const placement = usePlacement(enrollmentId);
-  return useMemo(() => {
-    const form = findForm(logbook.state.getState(), formId);
-    if (form?.status === 'draft') return form.localCopy ?? null;
-    if (form?.status === 'rejected' && form.serverCopy) {
-      return copyToDraft(form.serverCopy, form.template);
-    }
-    const template = placement?.templates.find(({ id }) => id === templateId);
-    if (form || !template || placement?.phase !== 'running') return null;
-    const today = formatter.getToday();
-    const dateField = template.fields.find(({ key }) => key === findCareDateKey(template));
-    return {
-      id: formId,
-      status: 'draft',
-      enrollmentId: placement.enrollment.id,
-      template,
-      revision: 1,
-      startedOn: today,
-      values: dateField?.required ? { [dateField.key]: today } : {},
-      notice: null,
-      updatedAt: clock.getTime().toISOString(),
-    };
-  }, [logbook, formId, templateId, placement, formatter, clock]);
+  const form = findForm(logbook.state.getState(), formId);
+  if (form?.status === 'draft') return form.localCopy ?? null;
+  if (form?.status === 'rejected' && form.serverCopy) {
+    return copyToDraft(form.serverCopy, form.template);
+  }
+  const template = placement?.templates.find(({ id }) => id === templateId);
+  if (form || !template || placement?.phase !== 'running') return null;
+  const today = formatter.getToday();
+  const dateField = template.fields.find(({ key }) => key === findCareDateKey(template));
+  return {
+    id: formId,
+    status: 'draft',
+    enrollmentId: placement.enrollment.id,
+    template,
+    revision: 1,
+    startedOn: today,
+    values: dateField?.required ? { [dateField.key]: today } : {},
+    notice: null,
+    updatedAt: clock.getTime().toISOString(),
+  };
 }

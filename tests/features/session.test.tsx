@@ -69,6 +69,14 @@ test('"Change e-mail" returns to the address as it was typed', async () => {
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(email);
 });
 
+test('a malformed address is an error of its field', async () => {
+  launchApp(device);
+  await typeInto('E-mail', 'elif.example.edu');
+  await press('Send code');
+  await expectText(/^Enter an e-mail address/);
+  expect(screen.getByLabelText('E-mail')).toHaveProp('aria-invalid', true);
+});
+
 test('an unreachable mail server asks the user to try again', async () => {
   device.network.interceptor = (request) =>
     respondWithServerError(request, 503, 'mail_unavailable');

@@ -17,6 +17,7 @@ interface EmailStepProps {
 export function EmailStep({ signIn, email, onChangeEmail }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
   const sendCode = (): void => void signIn.sendCode(email.trim());
+  const isAddressInvalid = signIn.error?.code === 'invalid_input';
   return (
     <>
       <Text variant="title" role="heading">
@@ -25,6 +26,7 @@ export function EmailStep({ signIn, email, onChangeEmail }: EmailStepProps): Rea
       <Text color="textSecondary">{t('signIn.introduction')}</Text>
       <TextField
         label={t('common.email')}
+        error={isAddressInvalid ? t('validation.email') : null}
         value={email}
         onChangeText={onChangeEmail}
         onSubmitEditing={sendCode}
@@ -35,7 +37,7 @@ export function EmailStep({ signIn, email, onChangeEmail }: EmailStepProps): Rea
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {signIn.error && <SignInError error={signIn.error} />}
+      {signIn.error && !isAddressInvalid && <SignInError error={signIn.error} />}
       <Button label={t('signIn.sendCode')} isLoading={signIn.isBusy} onPress={sendCode} />
     </>
   );

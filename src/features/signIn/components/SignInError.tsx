@@ -11,7 +11,6 @@ export function SignInError({ error }: { error: ApiError }): ReactElement {
 
   function getMessage(): string {
     const { remaining_attempts: attemptCount, retry_after_seconds: delaySeconds } = error.details;
-    if (error.code === 'invalid_input') return t('validation.email');
     if (typeof attemptCount === 'number') {
       return attemptCount > 0
         ? t('signIn.wrongCode', { count: attemptCount })

@@ -101,7 +101,7 @@ def list_student_rows(
         enrollments = INTERNSHIP_ENROLLMENTS
     else:
         enrollments = STUDENT_ENROLLMENTS if query.student_id else CURRENT_ENROLLMENTS
-    rows = transaction.session.execute(
+    result = transaction.session.execute(
         text(SELECT_STUDENTS.format(enrollments=enrollments, language=language)),
         {
             **dict(query),
@@ -109,7 +109,10 @@ def list_student_rows(
             "inactive_day_count": INACTIVE_DAY_COUNT,
         },
     )
-    return [StudentReportRow.model_validate(row._asdict()) for row in rows]
+    names = list(result.keys())
+    return [
+        StudentReportRow.model_validate(dict(zip(names, row, strict=True))) for row in result.all()
+    ]
 
 
 def list_goal_rows(transaction: Transaction, internship_id: UUID) -> list[GoalReportRow]:

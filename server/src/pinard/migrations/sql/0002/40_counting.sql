@@ -93,6 +93,10 @@ CREATE TRIGGER recount_deleted_rules AFTER DELETE ON goal_rules
 REFERENCING OLD TABLE AS changed_rows
 FOR EACH STATEMENT EXECUTE FUNCTION recount_changed_templates();
 
+-- Without this the planner takes the row policy's department for a further restriction, expects
+-- one goal per internship, and chooses a nested loop below.
+CREATE STATISTICS goals_by_internship (dependencies) ON internship_id, department_id FROM goals;
+
 CREATE VIEW goal_progress WITH (security_invoker) AS
 SELECT p.id, e.internship_id, p.requirement_id, e.id AS enrollment_id, e.student_id, p.title,
     p.sort_index, p.target_count, p.approved_count, p.pending_count,
@@ -118,8 +122,10 @@ LATERAL (
     LEFT JOIN (
         SELECT goal_id, sum(approved_count)::integer AS approved_count,
             sum(pending_count)::integer AS pending_count
-        FROM submission_counts, unnest(goal_ids) AS goal_id
-        WHERE enrollment_id = e.id
+        FROM (
+            SELECT unnest(goal_ids) AS goal_id, approved_count, pending_count
+            FROM submission_counts WHERE enrollment_id = e.id
+        ) AS counts
         GROUP BY goal_id
     ) AS c ON c.goal_id = g.id
     WHERE g.internship_id = e.internship_id AND g.active

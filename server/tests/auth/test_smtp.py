@@ -1,4 +1,8 @@
+import ssl
+
 import pytest
+import trustme
+from aiosmtpd.smtp import AuthResult
 from fastapi.testclient import TestClient
 
 from pinard.app import create_app
@@ -24,6 +28,29 @@ def create_client(database_url, department, clock, smtp_port):
     return create
 
 
+@pytest.fixture
+def certificate_authority():
+    return trustme.CA()
+
+
+@pytest.fixture
+def server_context(certificate_authority):
+    context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    certificate_authority.issue_cert("127.0.0.1").configure_cert(context)
+    return context
+
+
+@pytest.fixture
+def trusted_server_context(certificate_authority, server_context, monkeypatch):
+    with certificate_authority.cert_pem.tempfile() as path:
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+        yield server_context
+
+
+def authenticate(server, session, envelope, mechanism, credentials):
+    return AuthResult(success=tuple(credentials) == (b"pinard", b"secret"), handled=False)
+
+
 def test_code_delivered_by_smtp_signs_in(create_client, smtp_port):
     with run_smtp_server(smtp_port) as inbox, create_client() as client:
         client.post("/auth/code", json=BODY)
@@ -47,5 +74,33 @@ def test_failed_deliveries_do_not_count_toward_the_limit(create_client, smtp_por
 
 def test_starttls_never_falls_back_to_plain_text(create_client, smtp_port):
     with run_smtp_server(smtp_port) as inbox, create_client(smtp_security="starttls") as client:
+        response = client.post("/auth/code", json=BODY)
+    assert (response.status_code, inbox.messages) == (503, [])
+
+
+def test_starttls_delivers_with_credentials(create_client, smtp_port, trusted_server_context):
+    server = run_smtp_server(
+        smtp_port,
+        tls_context=trusted_server_context,
+        require_starttls=True,
+        auth_required=True,
+        authenticator=authenticate,
+    )
+    client = create_client(smtp_security="starttls", smtp_username="pinard", smtp_password="secret")
+    with server as inbox, client:
+        client.post("/auth/code", json=BODY)
+    assert len(inbox.messages) == 1
+
+
+def test_implicit_tls_delivers(create_client, smtp_port, trusted_server_context):
+    server = run_smtp_server(smtp_port, ssl_context=trusted_server_context)
+    with server as inbox, create_client(smtp_security="tls") as client:
+        client.post("/auth/code", json=BODY)
+    assert len(inbox.messages) == 1
+
+
+def test_untrusted_certificate_returns_503(create_client, smtp_port, server_context):
+    server = run_smtp_server(smtp_port, tls_context=server_context)
+    with server as inbox, create_client(smtp_security="starttls") as client:
         response = client.post("/auth/code", json=BODY)
     assert (response.status_code, inbox.messages) == (503, [])

@@ -20,9 +20,9 @@ class SmtpInbox:
 
 
 @contextmanager
-def run_smtp_server(port):
+def run_smtp_server(port, **options):
     inbox = SmtpInbox()
-    controller = Controller(inbox, hostname="127.0.0.1", port=port)
+    controller = Controller(inbox, hostname="127.0.0.1", port=port, **options)
     controller.start()
     try:
         yield inbox

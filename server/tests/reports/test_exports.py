@@ -88,3 +88,9 @@ def test_series_is_one_cell_with_a_line_per_row(department):
     department.submit(template_version=2, values={"rows": rows})
     expected = "2027-03-01 08:00 | Temperature (°C): 36,8\n2027-03-01 09:00"
     assert read_forms(department, "tr")[0]["Observations"] == expected
+
+
+def test_export_continues_past_the_first_fetch(department, monkeypatch):
+    monkeypatch.setattr("pinard.exports.submissions.FETCH_ROW_COUNT", 2)
+    submission_ids = {department.submit()["id"] for _ in range(5)}
+    assert {row["Form ID"] for row in read_forms(department)} == submission_ids

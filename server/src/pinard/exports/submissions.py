@@ -45,9 +45,9 @@ SELECT_SUBMISSIONS = text(
 def prefetch_rows(result: Result[*tuple[Any, ...]]) -> Iterator[Row[*tuple[Any, ...]]]:
     """Yield the rows of `result`, while PostgreSQL already produces the next batch."""
     with ThreadPoolExecutor(1) as executor:
-        next_batch = executor.submit(result.fetchmany)
+        next_batch = executor.submit(result.fetchmany, FETCH_ROW_COUNT)
         while batch := next_batch.result():
-            next_batch = executor.submit(result.fetchmany)
+            next_batch = executor.submit(result.fetchmany, FETCH_ROW_COUNT)
             yield from batch
 
 

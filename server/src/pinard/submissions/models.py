@@ -36,7 +36,7 @@ class Submission(DepartmentRow):
         build_enum_check("status", "pending", "approved", "rejected"),
         Index(None, "department_id", "submitted_at", "id"),
         Index(None, "student_id", "submitted_at", "id"),
-        Index(None, "template_id"),
+        Index(None, "template_id", "submitted_at", "id"),
         *(
             Index(
                 f"ix_submissions_{status}",

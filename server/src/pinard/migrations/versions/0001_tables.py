@@ -487,7 +487,10 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_submissions_template_id"), "submissions", ["template_id"], unique=False
+        op.f("ix_submissions_template_id_submitted_at_id"),
+        "submissions",
+        ["template_id", "submitted_at", "id"],
+        unique=False,
     )
     op.create_table(
         "reviews",

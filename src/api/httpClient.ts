@@ -1,6 +1,6 @@
 import { create, type AxiosInstance } from 'axios';
 
-export const HTTP_TIMEOUT_MS = 15_000;
+const HTTP_TIMEOUT_MS = 15_000;
 
 export function createHttpClient(baseUrl: string): AxiosInstance {
   return create({

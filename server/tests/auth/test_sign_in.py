@@ -60,7 +60,7 @@ def test_resend_leaves_earlier_code_valid(request_code, verify, clock):
     assert verify(first_code).status_code == 200
 
 
-def test_sign_in_spends_all_codes(request_code, verify):
+def test_sign_in_invalidates_all_codes(request_code, verify):
     codes = [request_code(), request_code()]
     verify(codes[0])
     assert [verify(code).status_code for code in codes] == [400, 400]

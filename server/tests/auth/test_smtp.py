@@ -47,7 +47,7 @@ def trusted_server_context(certificate_authority, server_context, monkeypatch):
         yield server_context
 
 
-def authenticate(server, session, envelope, mechanism, credentials):
+def check_credentials(server, session, envelope, mechanism, credentials):
     return AuthResult(success=tuple(credentials) == (b"pinard", b"secret"), handled=False)
 
 
@@ -84,7 +84,7 @@ def test_starttls_delivers_with_credentials(create_client, smtp_port, trusted_se
         tls_context=trusted_server_context,
         require_starttls=True,
         auth_required=True,
-        authenticator=authenticate,
+        authenticator=check_credentials,
     )
     client = create_client(smtp_security="starttls", smtp_username="pinard", smtp_password="secret")
     with server as inbox, client:

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { listReportRows } from '@/api/reports';
 import type { Account } from '@tests/support/department';
 
@@ -17,6 +19,7 @@ export const scenes: Scene[] = [
   { name: 'students-head', role: 'head', path: 'students' },
   { name: 'students-detail', role: 'consultant', path: findStudentPath },
   { name: 'students-detail-head', role: 'head', path: findStudentPath },
+  { name: 'students-denied', role: 'consultant', path: `students/${randomUUID()}` },
   { name: 'reports-consultant', role: 'consultant', path: 'reports', hasStates: true },
   { name: 'reports-internships', role: 'head', path: 'reports', hasStates: true },
   { name: 'reports-consultants', role: 'head', path: 'reports?section=consultants' },

@@ -1,8 +1,8 @@
 import type { Page, SubmissionSummary } from '@/api/types';
 import type { Account } from '@tests/support/department';
 
-import { press } from '../support/actions';
-import type { Scene } from './types';
+import { expectText, press } from '../support/actions';
+import type { Scene, SceneContext } from './types';
 
 function findPath(query: object, suffix = '') {
   return async ({ api }: Account) => {
@@ -17,6 +17,17 @@ function findPath(query: object, suffix = '') {
 const findQueuedPath = findPath({ status: 'pending' }, '?source=queue');
 const findApprovedPath = findPath({ status: 'approved' });
 
+async function selectAllForms({ page, text }: SceneContext) {
+  await press(page, text.review.selection.start);
+  await press(page, text.review.selection.all);
+}
+
+async function approveWithoutNetwork({ page, text }: SceneContext) {
+  await page.route('**/reviews/batch', (route) => route.abort());
+  await press(page, text.review.approveAndNext);
+  await expectText(page, text.review.failures.details);
+}
+
 export const scenes: Scene[] = [
   { name: 'review-queue', role: 'consultant', path: 'review', hasStates: true },
   { name: 'review-queue-head', role: 'head', path: 'review?filter=unassigned' },
@@ -30,9 +41,24 @@ export const scenes: Scene[] = [
     name: 'review-selection',
     role: 'consultant',
     path: 'review',
+    prepare: selectAllForms,
+  },
+  {
+    name: 'review-confirmation',
+    role: 'consultant',
+    path: 'review',
+    async prepare(context) {
+      await selectAllForms(context);
+      await press(context.page, new RegExp(`^${context.text.review.approve} \\(`));
+    },
+  },
+  {
+    name: 'review-no-match',
+    role: 'consultant',
+    path: 'review',
     async prepare({ page, text }) {
-      await press(page, text.review.selection.start);
-      await press(page, text.review.selection.all);
+      await page.getByRole('searchbox').fill('Zzz');
+      await expectText(page, text.review.noMatch);
     },
   },
   { name: 'review-form', role: 'consultant', path: findQueuedPath },
@@ -48,13 +74,18 @@ export const scenes: Scene[] = [
     prepare: ({ page, text }) => press(page, text.review.reject.open),
   },
   {
+    name: 'review-snackbar',
+    role: 'consultant',
+    path: findQueuedPath,
+    prepare: approveWithoutNetwork,
+  },
+  {
     name: 'review-failure',
     role: 'consultant',
     path: findQueuedPath,
-    async prepare({ page, text }) {
-      await page.route('**/reviews/batch', (route) => route.abort());
-      await press(page, text.review.approveAndNext);
-      await press(page, text.review.failures.details);
+    async prepare(context) {
+      await approveWithoutNetwork(context);
+      await press(context.page, context.text.review.failures.details);
     },
   },
   { name: 'review-all-forms', role: 'head', path: 'submissions', hasStates: true },

@@ -6,7 +6,7 @@ import { useSession } from '@/providers/sessionContext';
 
 import { useErrorMessage } from './useErrorMessage';
 
-export interface ExportRequest {
+interface ExportRequest {
   path: string;
   query?: object;
   /** The name of the file without its extension, in the user's language. */

@@ -113,6 +113,34 @@ test('a head searches the students of the department', async () => {
   expect(screen.queryByText('Elif Kaya')).toBeNull();
 });
 
+test('a search that matches no student is cleared in one tap', async () => {
+  await launchAppAs(department.consultant);
+  await openTab('Students');
+  await typeInto('Search by name or number', 'zzz');
+  await press('Clear search');
+  await expectText('Elif Kaya');
+});
+
+test("a student's page leads to all her forms", async () => {
+  await launchAppAs(department.consultant);
+  await openTab('Students');
+  await press(/15%/);
+  await expectText('Recent forms');
+  await press('All forms');
+  await press('Rejected', 'radio');
+  await waitFor(() =>
+    expect(screen.getAllByRole('button', { name: /Birth record/ })).toHaveLength(1),
+  );
+});
+
+test('the period sheet offers a head the term and the dates', async () => {
+  await launchAppAs(department.head);
+  await openTab('Reports');
+  await press('All terms');
+  await expectText('Term');
+  await expectText('Reviewed until');
+});
+
 test('a consultant without students sees the empty state', async () => {
   await launchAppAs(await createConsultant(department.head, 'Berna Ak'));
   await openTab('Students');

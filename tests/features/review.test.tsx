@@ -1,11 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Submission } from '@/api/types';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import { createDepartment, enrolStudent, type Department } from '@tests/support/department';
+import { TestDevice } from '@tests/support/TestDevice';
 import { failWithNetworkError } from '@tests/support/TestNetwork';
 
+const DAY_MS = 86_400_000;
 const READING_TIME_MS = 1_000;
 
 let department: Department;
@@ -98,7 +100,7 @@ test('the next form opens while every request is pending', async () => {
   await expectText('501 g');
 });
 
-test('an approval is announced without covering the title of the next form', async () => {
+test('an approval is announced, but not shown over the next form', async () => {
   await submitForms(2);
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
   await launchAppAs(department.consultant);
@@ -172,6 +174,15 @@ test('a resubmitted form shows the change and the earlier reason', async () => {
   await expectText('Resubmitted · 1 answer changed');
   await expectText('You wrote: “Please check the birth weight.”');
   await expectText('500 g');
+});
+
+test('an overdue form is marked by an icon, not only by colour', async () => {
+  await submitForms(1);
+  const device = await TestDevice.create();
+  device.clock.offsetMs = 8 * DAY_MS;
+  await launchAppAs(department.consultant, device);
+  const row = await screen.findByRole('button', { name: /8 days/ });
+  expect(within(row).UNSAFE_getAllByProps({ name: 'alert-circle' })).not.toEqual([]);
 });
 
 test('the queue is searched without diacritics', async () => {

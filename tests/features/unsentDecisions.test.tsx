@@ -78,6 +78,17 @@ test("another user of the device does not see a consultant's failed decision", a
   expect(screen.queryByText('Details')).toBeNull();
 });
 
+test("a head's failed decision is shown on her dashboard", async () => {
+  ({ network } = await restartAs(department.head));
+  await press('Review queue');
+  await press(/Elif Kaya/);
+  await press('Reject');
+  await typeInto('Reason', REASON);
+  await rejectWithoutNetwork();
+  await restartAs(department.head);
+  await expectText('1 decision was not saved');
+});
+
 test('a stored decision holds no answers', async () => {
   await rejectWithoutNetwork();
   const stored = await readDeviceStorage();

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radii } from '@/theme';
 
-export interface LegendEntry {
+interface LegendEntry {
   label: string;
   color: string;
 }

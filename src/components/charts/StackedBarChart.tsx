@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { usePalette } from '@/theme';
+
 import { CHART_PADDING, useAxisStyles } from './useAxisStyles';
 import type { Victory } from './victoryQuery';
 
 const MIN_TICK_SPACING = 56;
 const MAX_BAR_WIDTH = 56;
+const BAR_CORNER_RADIUS = 5;
 
 interface StackedBarChartProps {
   victory: Victory;
@@ -22,9 +25,12 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
   const { width, height, categories, series, horizontalLabel, verticalLabel } = props;
   const { VictoryAxis, VictoryBar, VictoryChart, VictoryStack } = props.victory;
   const axisStyles = useAxisStyles();
+  const palette = usePalette();
   const stepWidth = (width - CHART_PADDING.left - CHART_PADDING.right) / categories.length;
   const tickInterval = Math.ceil(MIN_TICK_SPACING / stepWidth);
   const positions = categories.map((_, index) => index + 1);
+  const isTopSegment = (seriesIndex: number, barIndex: number): boolean =>
+    series.slice(seriesIndex + 1).every(({ values }) => values[barIndex] === 0);
   return (
     <VictoryChart
       width={width}
@@ -47,12 +53,23 @@ export function StackedBarChart(props: StackedBarChartProps): ReactElement {
         tickFormat={(count: number) => (Number.isInteger(count) ? String(count) : '')}
       />
       <VictoryStack>
-        {series.map(({ label, color, values }) => (
+        {series.map(({ label, color, values }, seriesIndex) => (
           <VictoryBar
             key={label}
             barWidth={Math.min(MAX_BAR_WIDTH, stepWidth * 0.72)}
             data={values.map((y, index) => ({ x: index + 1, y }))}
-            style={{ data: { fill: color } }}
+            cornerRadius={{
+              top: ({ index }) =>
+                isTopSegment(seriesIndex, Number(index)) ? BAR_CORNER_RADIUS : 0,
+            }}
+            // The outline separates the segments for a reader who cannot tell their colours apart.
+            style={{
+              data: {
+                fill: color,
+                stroke: palette.card,
+                strokeWidth: ({ datum }) => (datum.y > 0 ? 1 : 0),
+              },
+            }}
           />
         ))}
       </VictoryStack>

@@ -5,7 +5,7 @@ import { isCalendarDate } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DateTimeInput } from '@/platform/DateTimeInput';
 
-export interface DateFieldProps extends FieldFrameProps {
+interface DateFieldProps extends FieldFrameProps {
   mode?: 'date' | 'time';
   /** `YYYY-MM-DD`, or `HH:mm` in time mode. */
   value: string | null;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { PressableRow } from '@/components/ui/PressableRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { getSpaceKeyProps } from '@/platform/spaceKey';
 import { defineStyles, spacing } from '@/theme';
 
 interface ListRowProps {
@@ -43,23 +43,15 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
-  const pressProps = {
-    role: isChecked === undefined ? 'button' : 'checkbox',
-    onPress: () => onPress(),
-  } as const;
   return (
-    <Pressable
-      {...pressProps}
-      {...getSpaceKeyProps(pressProps)}
+    <PressableRow
+      role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        isHighlighted && styles.highlighted,
-      ]}
+      onPress={() => onPress()}
+      style={[styles.row, isHighlighted && styles.highlighted]}
     >
       {content}
-    </Pressable>
+    </PressableRow>
   );
 }
 
@@ -71,9 +63,7 @@ const useStyles = defineStyles((palette) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    outlineOffset: -2,
   },
   text: { alignItems: 'flex-start' },
-  pressed: { backgroundColor: palette.pressed },
   highlighted: { backgroundColor: palette.pressed, boxShadow: `inset 3px 0 0 ${palette.primary}` },
 }));

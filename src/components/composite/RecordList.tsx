@@ -18,7 +18,7 @@ import { defineStyles, radii, spacing, useIsWideLayout } from '@/theme';
 
 import { TableHeader, TableRow, type TableColumn } from './TableRow';
 
-export interface RecordSection<Item> {
+interface RecordSection<Item> {
   title?: string;
   items: Item[];
 }

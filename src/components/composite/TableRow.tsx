@@ -1,19 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PressableRow } from '@/components/ui/PressableRow';
 import { Text } from '@/components/ui/Text';
-import { defineStyles, spacing } from '@/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { spacing } from '@/theme';
 
 export interface TableColumn<Item> {
   title: string;
   /** The share of the width; 1 by default. */
   weight?: number;
-  /** A string or number is set as body text. */
+  /** A string is set as body text, and a number with the separators of the user's language. */
   renderCell: (item: Item) => ReactNode;
 }
 
 export function TableHeader<Item>({ columns }: { columns: TableColumn<Item>[] }): ReactElement {
-  const styles = useStyles();
   return (
     <View style={[styles.row, styles.header]}>
       {columns.map(({ title, weight = 1 }, index) => (
@@ -32,29 +33,25 @@ interface TableRowProps<Item> {
 }
 
 export function TableRow<Item>({ columns, item, onPress }: TableRowProps<Item>): ReactElement {
-  const styles = useStyles();
+  const formatter = useFormatter();
   const cells = columns.map(({ weight = 1, renderCell }, index) => {
     const cell = renderCell(item);
-    const isPlain = typeof cell === 'string' || typeof cell === 'number';
+    const content = typeof cell === 'number' ? formatter.formatNumber(cell) : cell;
     return (
       <View key={index} style={[styles.cell, { flex: weight }]}>
-        {isPlain ? <Text>{cell}</Text> : cell}
+        {typeof content === 'string' ? <Text>{content}</Text> : content}
       </View>
     );
   });
   if (!onPress) return <View style={styles.row}>{cells}</View>;
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress(item)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
+    <PressableRow onPress={() => onPress(item)} style={styles.row}>
       {cells}
-    </Pressable>
+    </PressableRow>
   );
 }
 
-const useStyles = defineStyles((palette) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 56,
     flexDirection: 'row',
@@ -62,9 +59,7 @@ const useStyles = defineStyles((palette) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    outlineOffset: -2,
   },
   header: { minHeight: 44 },
   cell: { minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  pressed: { backgroundColor: palette.pressed },
-}));
+});

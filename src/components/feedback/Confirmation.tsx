@@ -1,13 +1,15 @@
 import { createContext, use, useCallback, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ButtonRow } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme';
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message: string;
   confirmLabel: string;
@@ -46,8 +48,13 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
             {openRequest.title}
           </Text>
           <Text color="textSecondary">{openRequest.message}</Text>
-          <ButtonRow>
-            <Button variant="outline" label={t('common.cancel')} onPress={() => settle(false)} />
+          <ButtonRow style={styles.buttons}>
+            <Button
+              shouldGrow
+              variant="outline"
+              label={t('common.cancel')}
+              onPress={() => settle(false)}
+            />
             <Button
               variant={openRequest.isDestructive ? 'danger' : 'primary'}
               label={openRequest.confirmLabel}
@@ -60,3 +67,5 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
     </ConfirmationContext>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.sm } });

@@ -58,5 +58,5 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.halo,
   },
   message: { maxWidth: 340 },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 160, marginTop: spacing.md },
 }));

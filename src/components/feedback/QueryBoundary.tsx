@@ -13,9 +13,15 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
+interface QueryPlaceholderProps {
+  query: QueryState<unknown>;
+  /** Shaped like the content; a list by default. */
+  skeleton?: ReactElement;
+}
+
 /** The skeleton of a query that has no data yet, or its error with a retry. */
-export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): ReactElement {
-  if (!query.error) return <ListSkeleton />;
+export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps): ReactElement {
+  if (!query.error) return skeleton ?? <ListSkeleton />;
   return (
     <FailurePlaceholder
       error={query.error}
@@ -25,18 +31,19 @@ export function QueryPlaceholder({ query }: { query: QueryState<unknown> }): Rea
   );
 }
 
-interface QueryBoundaryProps<Data> {
+interface QueryBoundaryProps<Data> extends QueryPlaceholderProps {
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the body of a screen once `query` has data. Stale data survives a failed refetch. */
-export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
+export function QueryBoundary<Data>(props: QueryBoundaryProps<Data>): ReactNode {
+  const { query, skeleton, children } = props;
   const isForbidden = Boolean(query.error) && toApiError(query.error).status === 403;
   if (query.data !== undefined && !isForbidden) return children(query.data);
   return (
     <ScrollBody>
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder query={query} skeleton={skeleton} />
     </ScrollBody>
   );
 }

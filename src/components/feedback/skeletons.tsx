@@ -2,14 +2,20 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 
-import { RowCard } from '@/components/ui/Card';
+import { Card, RowCard } from '@/components/ui/Card';
 import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { Column, Row } from '@/components/ui/Stack';
 import { defineStyles, radii, spacing } from '@/theme';
 
 const PULSE_DURATION_MS = 1_600;
 const ROW_COUNT = 5;
+const TILE_COUNT = 3;
 const BAR_HEIGHTS = ['45%', '65%', '55%', '80%', '70%', '95%'] as const;
+
+interface ChartSize {
+  width?: number;
+  height?: number;
+}
 
 function SkeletonFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
@@ -60,15 +66,44 @@ export function ListSkeleton(): ReactElement {
   );
 }
 
-export function ChartSkeleton({ width, height }: { width?: number; height: number }): ReactElement {
+function PlaceholderBars({ width, height = 190 }: ChartSize): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row style={[styles.chart, { width, height }]}>
+      {BAR_HEIGHTS.map((barHeight) => (
+        <View key={barHeight} style={[styles.block, styles.bar, { height: barHeight }]} />
+      ))}
+    </Row>
+  );
+}
+
+export function ChartSkeleton(size: ChartSize): ReactElement {
+  return (
+    <SkeletonFrame>
+      <PlaceholderBars {...size} />
+    </SkeletonFrame>
+  );
+}
+
+/** Three count tiles above a chart. */
+export function OverviewSkeleton(): ReactElement {
   const styles = useStyles();
   return (
     <SkeletonFrame>
-      <Row style={[styles.chart, { width, height }]}>
-        {BAR_HEIGHTS.map((barHeight) => (
-          <View key={barHeight} style={[styles.block, styles.bar, { height: barHeight }]} />
-        ))}
-      </Row>
+      <Column>
+        <Row gap="sm">
+          {Array.from({ length: TILE_COUNT }, (_, index) => (
+            <Card key={index} style={styles.tile}>
+              <View style={[styles.block, styles.title]} />
+              <View style={[styles.block, styles.subtitle]} />
+            </Card>
+          ))}
+        </Row>
+        <Card>
+          <View style={[styles.block, styles.title]} />
+          <PlaceholderBars />
+        </Card>
+      </Column>
     </SkeletonFrame>
   );
 }
@@ -81,4 +116,5 @@ const useStyles = defineStyles((palette) => ({
   subtitle: { width: '35%', height: 10 },
   chart: { alignItems: 'flex-end' },
   bar: { flex: 1 },
+  tile: { flex: 1 },
 }));

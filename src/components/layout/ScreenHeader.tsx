@@ -62,9 +62,8 @@ export function PhoneHeader(props: ScreenHeaderProps): ReactElement {
         {actions.map(({ icon, label, onPress, isDisabled, isLoading }) => (
           <IconButton
             key={label}
-            {...{ icon, label, onPress }}
+            {...{ icon, label, onPress, isDisabled, isLoading }}
             color="onBrand"
-            isDisabled={isDisabled || isLoading}
           />
         ))}
         {isTab && (

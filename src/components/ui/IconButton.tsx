@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { defineStyles, radii, sizes } from '@/theme';
 
+import { BusyIndicator } from './BusyIndicator';
 import { Icon, type IconName } from './Icon';
 import type { TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -13,19 +14,21 @@ interface IconButtonProps {
   onPress: () => void;
   color?: TextColor;
   isDisabled?: boolean;
+  isLoading?: boolean;
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { icon, label, onPress, color, isDisabled } = props;
+  const { icon, label, onPress, color, isDisabled, isLoading } = props;
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, color === 'onBrand' && styles.onBrand, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {isLoading ? <BusyIndicator color={color} /> : <Icon name={icon} size={22} color={color} />}
     </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import type { ContextType, PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomPanel, PanelTextInput } from '@/platform/BottomPanel';
-import { useIsWideLayout } from '@/theme';
+import { spacing, useIsWideLayout } from '@/theme';
 
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
@@ -33,8 +34,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   const content = (
     <>
-      <Row>
-        <Column gap="none" shouldFill>
+      <Row align="flex-start">
+        <Column gap="xs" shouldFill>
           <Text variant="heading" role="heading">
             {title}
           </Text>
@@ -44,7 +45,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
             </Text>
           )}
         </Column>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <View style={styles.closeButton}>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
       </Row>
       {children}
     </>
@@ -59,3 +62,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
     </BottomPanel>
   );
 }
+
+// Centres the icon on the title's first line, and keeps its full touch target.
+const styles = StyleSheet.create({ closeButton: { margin: -spacing.md, marginLeft: 0 } });

@@ -13,7 +13,7 @@ interface StackProps extends ViewProps {
 interface RowProps extends StackProps {
   shouldWrap?: boolean;
   justify?: 'space-between' | 'flex-end' | 'center';
-  align?: 'center' | 'flex-start' | 'stretch';
+  align?: 'center' | 'flex-start' | 'flex-end' | 'stretch';
 }
 
 export function Column({ gap = 'md', shouldFill, style, ...props }: StackProps): ReactElement {
@@ -28,12 +28,8 @@ export function Row(props: RowProps): ReactElement {
 }
 
 /** Buttons side by side, which wrap when the text is large. */
-export function ButtonRow({ children }: ViewProps): ReactElement {
-  return (
-    <Row shouldWrap justify="flex-end">
-      {children}
-    </Row>
-  );
+export function ButtonRow(props: ViewProps): ReactElement {
+  return <Row shouldWrap justify="flex-end" {...props} />;
 }
 
 const styles = StyleSheet.create({

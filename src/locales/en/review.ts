@@ -18,8 +18,10 @@ export const review = {
   rejected: 'Form rejected',
   resubmitted_one: 'Resubmitted · {{count}} answer changed',
   resubmitted_other: 'Resubmitted · {{count}} answers changed',
+  resubmittedMark: 'Resubmitted',
   youWrote: 'You wrote: “{{comment}}”',
   otherWrote: '{{name}} wrote: “{{comment}}”',
+  columns: { sent: 'Sent', status: 'Status' },
   decidedBy: {
     approved: '{{name}} has approved this form',
     rejected: '{{name}} has rejected this form',

@@ -1,6 +1,6 @@
 export const review = {
   title: 'Değerlendirme',
-  oldestFirst: 'En eskiden başlayarak',
+  oldestFirst: 'Eskiden yeniye',
   waiting: '{{number}} bekleyen',
   oldest_one: 'en eskisi {{count}} gün',
   oldest_other: 'en eskisi {{count}} gün',
@@ -18,8 +18,10 @@ export const review = {
   rejected: 'Form reddedildi',
   resubmitted_one: 'Yeniden gönderildi · {{count}} yanıt değişti',
   resubmitted_other: 'Yeniden gönderildi · {{count}} yanıt değişti',
+  resubmittedMark: 'Yeniden gönderildi',
   youWrote: 'Gerekçeniz: “{{comment}}”',
   otherWrote: '{{name}}: “{{comment}}”',
+  columns: { sent: 'Gönderim zamanı', status: 'Durum' },
   decidedBy: {
     approved: '{{name}} bu formu onayladı',
     rejected: '{{name}} bu formu reddetti',
@@ -36,7 +38,7 @@ export const review = {
   filters: {
     title: 'Filtrele',
     clear: 'Filtreleri temizle',
-    overdue: '7 günü geçen',
+    overdue: '7 günü aşan',
     resubmitted: 'Yeniden gönderilen',
     late: 'Geç gönderim',
     unassigned: 'Danışmanı yok',

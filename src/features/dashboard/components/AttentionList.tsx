@@ -6,11 +6,12 @@ import { ListRow } from '@/components/composite/ListRow';
 import { SectionHeading } from '@/components/composite/SectionHeading';
 import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { joinDetails } from '@/domain/text';
 import { ShortStudentsRow } from '@/features/graduation/components/ShortStudentsRow';
 import { useShortStudentCount } from '@/features/graduation/hooks/useShortStudentCount';
 import { useFormatter } from '@/hooks/useFormatter';
 
-import type { Dashboard } from '../hooks/useDashboard';
+import type { Dashboard } from '../hooks/useDepartmentOverview';
 
 export function AttentionList({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
@@ -67,9 +68,13 @@ export function AttentionList({ dashboard }: { dashboard: Dashboard }): ReactEle
                 name: queue.consultant_name,
                 count: queue.pending_count,
               })}
-              subtitle={
-                dayCount > 0 ? t('dashboard.oldest', { count: dayCount }) : t('dashboard.sentToday')
-              }
+              subtitle={joinDetails(
+                dayCount > 0
+                  ? t('dashboard.oldest', { count: dayCount })
+                  : t('dashboard.sentToday'),
+                queue.overdue_count > 0 &&
+                  t('dashboard.overdueCount', { number: queue.overdue_count }),
+              )}
               onPress={() =>
                 navigation.navigate('ReviewQueue', { consultantId: queue.consultant_id })
               }

@@ -8,7 +8,7 @@ import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 
-import type { Dashboard } from '../hooks/useDashboard';
+import type { Dashboard } from '../hooks/useDepartmentOverview';
 
 export function isSetupComplete(dashboard: Dashboard): boolean {
   return dashboard.template_count > 0 && dashboard.student_count > 0;

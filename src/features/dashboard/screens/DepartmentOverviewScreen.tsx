@@ -3,48 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import { CountTile, CountTileRow } from '@/components/composite/CountTile';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { OverviewSkeleton } from '@/components/feedback/skeletons';
+import { ColumnPair } from '@/components/layout/ColumnPair';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { WeeklyReviewsCard } from '@/features/reports/components/WeeklyReviewsCard';
+import { FailedDecisions } from '@/features/review/components/FailedDecisions';
 import type { ScreenProps } from '@/navigation/types';
 import { useSession } from '@/providers/sessionContext';
-import { useIsWideLayout } from '@/theme';
 
 import { AttentionList } from '../components/AttentionList';
 import { isSetupComplete, SetupSteps } from '../components/SetupSteps';
-import { useDashboard, type Dashboard } from '../hooks/useDashboard';
-
-function ActivitySections({ dashboard }: { dashboard: Dashboard }): ReactElement {
-  if (!useIsWideLayout()) {
-    return (
-      <>
-        <WeeklyReviewsCard />
-        <AttentionList dashboard={dashboard} />
-      </>
-    );
-  }
-  return (
-    <Row align="flex-start" gap="xl">
-      <Column shouldFill>
-        <WeeklyReviewsCard />
-      </Column>
-      <Column shouldFill>
-        <AttentionList dashboard={dashboard} />
-      </Column>
-    </Row>
-  );
-}
+import { useDepartmentOverview } from '../hooks/useDepartmentOverview';
 
 export function DepartmentOverviewScreen({ navigation }: ScreenProps<'Dashboard'>): ReactElement {
   const { t } = useTranslation();
   const { department } = useSession().profile;
-  const query = useDashboard();
+  const query = useDepartmentOverview();
   return (
     <Screen title={t('dashboard.title')} subtitle={department.name} isFullWidth>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<OverviewSkeleton />}>
         {(dashboard) => (
           <ScrollBody onRefresh={query.refetch}>
+            <FailedDecisions />
             <CountTileRow>
               <CountTile
                 label={t('dashboard.students')}
@@ -71,7 +53,16 @@ export function DepartmentOverviewScreen({ navigation }: ScreenProps<'Dashboard'
               />
             </CountTileRow>
             {!isSetupComplete(dashboard) && <SetupSteps dashboard={dashboard} />}
-            {dashboard.student_count > 0 && <ActivitySections dashboard={dashboard} />}
+            {dashboard.student_count > 0 && (
+              <ColumnPair
+                first={
+                  <Column>
+                    <WeeklyReviewsCard />
+                  </Column>
+                }
+                second={<AttentionList dashboard={dashboard} />}
+              />
+            )}
           </ScrollBody>
         )}
       </QueryBoundary>

@@ -1,6 +1,6 @@
-import { useDashboard } from '@/features/dashboard/hooks/useDashboard';
+import { useDepartmentOverview } from '@/features/dashboard/hooks/useDepartmentOverview';
 
 /** Counts the reports that are not closed. Only a head may call this. */
 export function useOpenProblemCount(): number | undefined {
-  return useDashboard().data?.open_problem_count;
+  return useDepartmentOverview().data?.open_problem_count;
 }

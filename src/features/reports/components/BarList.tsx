@@ -31,7 +31,7 @@ export function BarList({ caption, bars, columnCount = 1 }: BarListProps): React
       <View style={styles.grid}>
         {bars.map(({ id, label, valueText, footnote, ...barProps }) => (
           <Column key={id} gap="xs" style={[styles.bar, { width }]}>
-            <Row justify="space-between" align="flex-start">
+            <Row justify="space-between" align="flex-end">
               <Text>{label}</Text>
               <Text variant="strong" style={styles.value}>
                 {valueText}

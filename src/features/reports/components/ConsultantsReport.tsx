@@ -90,6 +90,10 @@ export function ConsultantsReport(props: PeriodReportProps): ReactElement {
           icon="people-outline"
           title={t('reports.noConsultants')}
           message={t('reports.noConsultantsMessage')}
+          action={{
+            label: t('reports.openPeople'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'People' }),
+          }}
         />
       }
       chart={backlogCard}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { ListRow } from '@/components/composite/ListRow';
 import { SectionHeading } from '@/components/composite/SectionHeading';
+import { BusyIndicator } from '@/components/ui/BusyIndicator';
 import { RowCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
@@ -32,14 +32,8 @@ function FormExportRow({
   return (
     <ListRow
       title={template.title}
-      subtitle={t('reports.formExportHint')}
-      trailing={
-        isExporting ? (
-          <ActivityIndicator aria-label={t('common.loading')} />
-        ) : (
-          <Icon name="download-outline" color="primary" />
-        )
-      }
+      subtitle={t(isExporting ? 'common.loading' : 'reports.formExportHint')}
+      trailing={isExporting ? <BusyIndicator /> : <Icon name="download-outline" color="primary" />}
       onPress={() => isExporting || exportFile(request)}
     />
   );

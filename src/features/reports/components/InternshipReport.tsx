@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { StudentRow } from '@/features/students/components/StudentRow';
-import { useStudentColumns } from '@/features/students/components/useStudentColumns';
+import { useStudentColumns } from '@/features/students/hooks/useStudentColumns';
 
 import { useReport, type ReportRow } from '../hooks/useReports';
 import { FormExports } from './FormExports';

@@ -84,6 +84,10 @@ export function InternshipsReport(props: PeriodReportProps): ReactElement {
           icon="bar-chart-outline"
           title={t('reports.noInternships')}
           message={t('reports.noInternshipsMessage')}
+          action={{
+            label: t('reports.openSetup'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Setup' }),
+          }}
         />
       }
       chart={progressCard}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { ColumnPair } from '@/components/layout/ColumnPair';
+
 import type { PeriodQuery } from '../hooks/useReports';
-import { CardPair } from './ReportCard';
 import { ReportTable, type ReportTableProps } from './ReportTable';
 import { WeeklyReviewsCard } from './WeeklyReviewsCard';
 
@@ -10,7 +11,7 @@ export interface PeriodReportProps {
   header: ReactNode;
 }
 
-/** A head's report: `header`, the weekly reviews of `period` beside `chart`, then the table. */
+/** A head's report: `header`, `chart` beside the weekly reviews of `period`, then the table. */
 export function PeriodReport<Item>(
   props: PeriodReportProps & ReportTableProps<Item> & { chart: ReactElement },
 ): ReactElement {
@@ -23,7 +24,7 @@ export function PeriodReport<Item>(
         <>
           {header}
           {Boolean(tableProps.report.query.data?.length) && (
-            <CardPair first={<WeeklyReviewsCard period={period} />} second={chart} />
+            <ColumnPair first={chart} second={<WeeklyReviewsCard period={period} />} />
           )}
         </>
       }

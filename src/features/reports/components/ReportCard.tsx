@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
+import { ChartSkeleton } from '@/components/feedback/skeletons';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -38,34 +39,21 @@ export function ReportCard<Item>(props: ReportCardProps<Item>): ReactElement {
               icon="download-outline"
               color="primary"
               label={t('reports.exportNamed', { title })}
-              isDisabled={report.isExporting}
+              isLoading={report.isExporting}
               onPress={() => report.exportCsv(joinDetails(exportPrefix, title))}
             />
           </Column>
         )}
       </Row>
-      {!rows && <QueryPlaceholder query={report.query} />}
+      {!rows && <QueryPlaceholder query={report.query} skeleton={<ChartSkeleton />} />}
       {rows &&
         (rows.length > 0 ? children(rows) : <Text color="textSecondary">{emptyMessage}</Text>)}
     </Card>
   );
 }
 
-/** Two cards side by side on a wide screen, and one above the other on a phone. */
-export function CardPair({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const isWide = useIsWideLayout();
-  const Container = isWide ? Row : Column;
-  return (
-    <Container style={styles.pair}>
-      <Column shouldFill={isWide}>{first}</Column>
-      <Column shouldFill={isWide}>{second}</Column>
-    </Container>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  pair: { alignItems: 'stretch' },
   title: { flex: 1 },
   action: { margin: -spacing.md },
 });

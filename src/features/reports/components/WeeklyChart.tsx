@@ -1,19 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartLegend } from '@/components/charts/ChartLegend';
 import { StackedBarChart } from '@/components/charts/StackedBarChart';
 import { victoryQueryOptions } from '@/components/charts/victoryQuery';
+import { ChartSkeleton } from '@/components/feedback/skeletons';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/useFormatter';
-import { spacing, usePalette } from '@/theme';
+import { spacing, useIsWideLayout, usePalette } from '@/theme';
 
-const CHART_HEIGHT = 190;
+const PHONE_CHART_HEIGHT = 190;
+const WIDE_CHART_HEIGHT = 230;
 const YEAR_SUFFIX_PATTERN = / \d{4}$/;
 
 type Status = 'approved' | 'pending' | 'rejected';
@@ -23,7 +25,7 @@ interface WeeklyChartProps<Shown extends Status> {
   statuses: Shown[];
 }
 
-function FigureTable({ rows }: { rows: (string | number)[][] }): ReactElement {
+function FigureTable({ rows }: { rows: string[][] }): ReactElement {
   return (
     <Column role="table" gap="sm">
       {rows.map((cells, rowIndex) => (
@@ -52,6 +54,7 @@ export function WeeklyChart<Shown extends Status>({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const palette = usePalette();
+  const isWide = useIsWideLayout();
   const { data: victory, isError } = useQuery(victoryQueryOptions);
   const [isTableChosen, setIsTableChosen] = useState(false);
   const isTable = isTableChosen || isError;
@@ -76,15 +79,15 @@ export function WeeklyChart<Shown extends Status>({
         <FigureTable
           rows={[
             [t('reports.weekBeginning'), ...series.map(({ label }) => label)],
-            ...categories.map((week, index) => [
-              week,
-              ...series.map(({ values }) => values[index] ?? 0),
+            ...weeks.map(({ week_start }, index) => [
+              formatter.formatDate(week_start),
+              ...series.map(({ values }) => formatter.formatNumber(values[index] ?? 0)),
             ]),
           ]}
         />
       ) : (
         <ChartFrame
-          height={CHART_HEIGHT}
+          height={isWide ? WIDE_CHART_HEIGHT : PHONE_CHART_HEIGHT}
           label={t('reports.chartSummary', { week: categories[0], totals: totals.join(', ') })}
         >
           {(size) =>
@@ -98,7 +101,7 @@ export function WeeklyChart<Shown extends Status>({
                 verticalLabel={t('reports.forms')}
               />
             ) : (
-              <ActivityIndicator style={size} />
+              <ChartSkeleton {...size} />
             )
           }
         </ChartFrame>

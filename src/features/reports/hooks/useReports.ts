@@ -9,11 +9,26 @@ import { useSession } from '@/providers/sessionContext';
 export type ReportRow<Name extends keyof Reports> = Reports[Name]['row'];
 export type PeriodQuery = Reports['internships']['query'];
 
-export interface Report<Row> {
-  query: UseQueryResult<Row[]>;
-  /** Exports the same rows. `title` names the file. */
+interface ReportExport {
+  /** `title` names the file. */
   exportCsv: (title: string) => void;
   isExporting: boolean;
+}
+
+export interface Report<Row> extends ReportExport {
+  query: UseQueryResult<Row[]>;
+}
+
+export function useReportExport<Name extends keyof Reports>(
+  name: Name,
+  parameters: Reports[Name]['query'],
+): ReportExport {
+  const { exportFile, isExporting } = useFileExport();
+  const query = { ...parameters, format: 'csv' };
+  return {
+    exportCsv: (title) => exportFile({ path: `/reports/${name}`, query, title, extension: 'csv' }),
+    isExporting,
+  };
 }
 
 export function useReport<Name extends keyof Reports>(
@@ -21,23 +36,13 @@ export function useReport<Name extends keyof Reports>(
   parameters: Reports[Name]['query'],
 ): Report<ReportRow<Name>> {
   const { api } = useSession();
-  const { exportFile, isExporting } = useFileExport();
-  return {
-    query: useQuery({
-      queryKey: ['report', name, parameters],
-      queryFn: () => listReportRows(api, name, parameters),
-      // A hidden tab stays mounted. Its reports are refetched when it is shown, not on every change.
-      subscribed: useIsFocused(),
-    }),
-    exportCsv: (title) =>
-      exportFile({
-        path: `/reports/${name}`,
-        query: { ...parameters, format: 'csv' },
-        title,
-        extension: 'csv',
-      }),
-    isExporting,
-  };
+  const query = useQuery({
+    queryKey: ['report', name, parameters],
+    queryFn: () => listReportRows(api, name, parameters),
+    // A hidden tab stays mounted. Its reports are refetched when it is shown, not on every change.
+    subscribed: useIsFocused(),
+  });
+  return { query, ...useReportExport(name, parameters) };
 }
 
 export function useFilterOptions(isEnabled = true): UseQueryResult<Schemas['FilterOptions']> {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { OverviewSkeleton } from '@/components/feedback/skeletons';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Chip, ChipBar } from '@/components/ui/Chip';
@@ -11,6 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import { InternshipReport } from '../components/InternshipReport';
 import { useFilterOptions } from '../hooks/useReports';
+import { useStudentExportAction } from '../hooks/useStudentExportAction';
 
 export function ConsultantReportsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ export function ConsultantReportsScreen(): ReactElement {
     internships.find(({ id }) => id === selectedId) ??
     internships.find(({ start_date, end_date }) => start_date <= today && today <= end_date) ??
     internships[0];
+  const exportAction = useStudentExportAction(internship);
 
   const selector = internships.length > 1 && (
     <ChipBar>
@@ -40,8 +43,9 @@ export function ConsultantReportsScreen(): ReactElement {
       isFullWidth
       title={t('reports.title')}
       subtitle={joinDetails(internship?.site_name, internship?.unit)}
+      actions={internship ? [exportAction] : []}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<OverviewSkeleton />}>
         {() =>
           internship ? (
             <InternshipReport internship={internship} header={selector} />

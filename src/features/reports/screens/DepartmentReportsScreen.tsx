@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { GraduationReportBody } from '@/features/graduation/components/GraduationReportBody';
 import { useOpenProblemCount } from '@/features/help/hooks/useOpenProblemCount';
 import type { ScreenProps } from '@/navigation/types';
 import { useSession } from '@/providers/sessionContext';
+import { useIsWideLayout } from '@/theme';
 
 import { ConsultantsReport } from '../components/ConsultantsReport';
 import { InternshipsReport } from '../components/InternshipsReport';
@@ -21,6 +23,7 @@ export function DepartmentReportsScreen(props: ScreenProps<'DepartmentReports'>)
   const { route, navigation } = props;
   const { t } = useTranslation();
   const { department } = useSession().profile;
+  const isWide = useIsWideLayout();
   const problemCount = useOpenProblemCount();
   const [period, setPeriod] = useState<PeriodQuery>({});
   const section = SECTIONS.find((name) => name === route.params?.section) ?? 'internships';
@@ -32,20 +35,37 @@ export function DepartmentReportsScreen(props: ScreenProps<'DepartmentReports'>)
     { icon: 'documents-outline', label: t('review.allForms'), name: 'SubmissionList' },
     { icon: 'receipt-outline', label: t('reports.auditLog'), name: 'AuditLog' },
   ] as const;
-  const header = (
+  const linkBar = (
+    <ChipBar>
+      {links.map(({ name, ...chipProps }) => (
+        <Chip key={name} role="button" {...chipProps} onPress={() => navigation.navigate(name)} />
+      ))}
+    </ChipBar>
+  );
+  const sectionControl = (
+    <SegmentedControl
+      label={t('reports.title')}
+      options={SECTIONS.map((value) => ({ value, label: t(`reports.sections.${value}`) }))}
+      value={section}
+      onChange={(value) => navigation.setParams({ section: value })}
+    />
+  );
+  const periodFilter = section !== 'graduation' && (
+    <PeriodFilter value={period} onChange={setPeriod} />
+  );
+  const header = isWide ? (
+    <Row shouldWrap justify="space-between" gap="sm">
+      <Row gap="sm">
+        <Column style={styles.wideSectionControl}>{sectionControl}</Column>
+        {periodFilter}
+      </Row>
+      {linkBar}
+    </Row>
+  ) : (
     <Column gap="xs">
-      <ChipBar>
-        {links.map(({ name, ...chipProps }) => (
-          <Chip key={name} role="button" {...chipProps} onPress={() => navigation.navigate(name)} />
-        ))}
-      </ChipBar>
-      <SegmentedControl
-        label={t('reports.title')}
-        options={SECTIONS.map((value) => ({ value, label: t(`reports.sections.${value}`) }))}
-        value={section}
-        onChange={(value) => navigation.setParams({ section: value })}
-      />
-      {section !== 'graduation' && <PeriodFilter value={period} onChange={setPeriod} />}
+      {linkBar}
+      {sectionControl}
+      {periodFilter}
     </Column>
   );
   return (
@@ -56,3 +76,5 @@ export function DepartmentReportsScreen(props: ScreenProps<'DepartmentReports'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ wideSectionControl: { minWidth: 360 } });

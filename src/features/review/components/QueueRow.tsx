@@ -22,7 +22,7 @@ export function QueueRow({ submission, ...rowProps }: QueueRowProps): ReactEleme
   const { isChecked } = rowProps;
   const { t } = useTranslation();
   const marks = joinDetails(
-    submission.revision > 1 && t('review.filters.resubmitted'),
+    submission.revision > 1 && t('review.resubmittedMark'),
     submission.is_late && t('review.filters.late'),
   );
   return (

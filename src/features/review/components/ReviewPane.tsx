@@ -37,7 +37,7 @@ export function ReviewPane({
     <QueryBoundary query={query}>
       {(submission) => (
         <>
-          <SubmissionBody submission={submission} onRefresh={query.refetch} />
+          <SubmissionBody hasTitle submission={submission} onRefresh={query.refetch} />
           {!isReadOnly && (
             <Card style={styles.footer}>
               {Platform.OS === 'web' && (

@@ -5,6 +5,7 @@ import { useConfirmation } from '@/components/feedback/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsWideLayout } from '@/theme';
 
 import { useDecisions } from '../hooks/useDecisions';
 import type { Selection } from '../hooks/useSelection';
@@ -19,6 +20,7 @@ export function SelectionBar({ selection, onApproved }: SelectionBarProps): Reac
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { decide } = useDecisions();
+  const isWide = useIsWideLayout();
   const count = selection.items.length;
 
   async function approve(): Promise<void> {
@@ -47,7 +49,7 @@ export function SelectionBar({ selection, onApproved }: SelectionBarProps): Reac
           onPress={selection.toggleAll}
         />
         <Button
-          shouldGrow
+          shouldGrow={!isWide}
           icon="checkmark-done"
           label={t('review.selection.approve', { number: count })}
           isDisabled={count === 0}

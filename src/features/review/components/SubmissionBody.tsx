@@ -15,7 +15,6 @@ import { HistoryCard } from '@/features/forms/components/HistoryCard';
 import { GoalProgressRow } from '@/features/goals/components/GoalProgressRow';
 import { RedactAnswerButton } from '@/features/privacy/RedactAnswerButton';
 import { useSession } from '@/providers/sessionContext';
-import { useIsWideLayout } from '@/theme';
 
 import { RevertButton } from './RevertButton';
 import { SubmissionNotices } from './SubmissionNotices';
@@ -23,14 +22,15 @@ import { SubmissionNotices } from './SubmissionNotices';
 interface SubmissionBodyProps {
   submission: SubmissionDetail;
   header?: ReactNode;
+  /** Set in a pane, where the screen's header does not name the form. */
+  hasTitle?: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
 export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
-  const { submission, header, onRefresh } = props;
+  const { submission, header, hasTitle, onRefresh } = props;
   const navigation = useNavigation();
   const isHead = useSession().profile.role === 'head';
-  const isWide = useIsWideLayout();
   const scrollView = useRef<ScrollView>(null);
   useLayoutEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
@@ -41,8 +41,8 @@ export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
       <RowCard>
         <ListRow
           leading={<Avatar name={submission.student_name} />}
-          title={submission.student_name}
-          subtitle={joinDetails(isWide && submission.title, submission.site_name, submission.unit)}
+          title={joinDetails(submission.student_name, hasTitle && submission.title)}
+          subtitle={joinDetails(submission.site_name, submission.unit)}
           trailing={<StatusPill status={submission.status} />}
           onPress={() => navigation.navigate('StudentDetail', { studentId: submission.student_id })}
         />

@@ -14,12 +14,16 @@ import { NoMatchPlaceholder } from '../components/NoMatchPlaceholder';
 import { SearchAndFilter } from '../components/SearchAndFilter';
 import { SubmissionRow } from '../components/SubmissionRow';
 import { useDebouncedSearch } from '../hooks/useDebouncedSearch';
+import { useSubmissionColumns } from '../hooks/useSubmissionColumns';
 import { useSubmissionList } from '../hooks/useSubmissions';
 import { toScopeQuery, type QueueFilters } from '../queue';
 
 const STATUS_FILTERS = [undefined, 'pending', 'approved', 'rejected'] as const;
 
-export function SubmissionListScreen({ route }: ScreenProps<'SubmissionList'>): ReactElement {
+export function SubmissionListScreen({
+  route,
+  navigation,
+}: ScreenProps<'SubmissionList'>): ReactElement {
   const studentId = route.params?.studentId;
   const { t } = useTranslation();
   const { text, setText, search } = useDebouncedSearch();
@@ -27,6 +31,7 @@ export function SubmissionListScreen({ route }: ScreenProps<'SubmissionList'>): 
   const [filters, setFilters] = useState<QueueFilters>({});
   const criteria = { ...toScopeQuery({ ...filters, search }), status };
   const query = useSubmissionList({ ...criteria, student_id: studentId });
+  const columns = useSubmissionColumns();
 
   function clearFilters(): void {
     setText('');
@@ -47,7 +52,11 @@ export function SubmissionListScreen({ route }: ScreenProps<'SubmissionList'>): 
   }
 
   return (
-    <Screen title={t('review.allForms')} subtitle={studentId && query.data?.[0]?.student_name}>
+    <Screen
+      isFullWidth
+      title={t('review.allForms')}
+      subtitle={studentId && query.data?.[0]?.student_name}
+    >
       <RecordList
         sections={[{ items: query.data ?? [] }]}
         getKey={({ id }) => id}
@@ -57,6 +66,10 @@ export function SubmissionListScreen({ route }: ScreenProps<'SubmissionList'>): 
         renderRow={(submission) => (
           <SubmissionRow submission={submission} hasStudentName={!studentId} />
         )}
+        table={{
+          columns,
+          onPressRow: ({ id }) => navigation.navigate('SubmissionReview', { submissionId: id }),
+        }}
         header={
           <>
             <FailedDecisions />

@@ -36,11 +36,13 @@ export function StudentRing({ student }: { student: StudentProgress }): ReactEle
 export function useProgressText(): (student: StudentProgress) => string {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  return ({ met_goal_count: metCount, goal_count: count, last_submitted_on: date }) =>
-    joinDetails(
-      t('goals.metCount', { metCount, count }),
-      date ? t('students.last', { date: formatter.formatShortDate(date) }) : t('students.noForms'),
-    );
+  return ({ met_goal_count: metCount, goal_count: count, last_submitted_on: date }) => {
+    const lastForm = date
+      ? t('students.last', { date: formatter.formatShortDate(date) })
+      : t('students.noForms');
+    // No-break spaces move the whole phrase to the next line, instead of half of a date.
+    return joinDetails(t('goals.metCount', { metCount, count }), lastForm.replace(/ /g, '\u00A0'));
+  };
 }
 
 interface StudentRowProps {

@@ -9,19 +9,21 @@ import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { joinDetails, matchesSearch } from '@/domain/text';
 import { useReport } from '@/features/reports/hooks/useReports';
+import { useStudentExportAction } from '@/features/reports/hooks/useStudentExportAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSession } from '@/providers/sessionContext';
 
 import { compareUrgency, countStudents, needsAttention, type StudentProgress } from '../attention';
 import { StudentRow } from '../components/StudentRow';
-import { useStudentColumns } from '../components/useStudentColumns';
+import { useStudentColumns } from '../hooks/useStudentColumns';
 
 export function StudentListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const role = useSession().profile.role === 'head' ? 'head' : 'consultant';
-  const { query, exportCsv, isExporting } = useReport('students', {});
+  const { query } = useReport('students', {});
+  const exportAction = useStudentExportAction();
   const [search, setSearch] = useState('');
   const { name, internship, consultant, goalsMet, pending, lastForm, progress } =
     useStudentColumns();
@@ -63,6 +65,10 @@ export function StudentListScreen(): ReactElement {
   ];
   const openStudent = ({ student_id }: StudentProgress): void =>
     navigation.navigate('StudentDetail', { studentId: student_id });
+  const peopleAction = {
+    label: t('reports.openPeople'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'People' }),
+  };
 
   return (
     <Screen
@@ -72,18 +78,7 @@ export function StudentListScreen(): ReactElement {
         rows.length > 0 && t('reports.studentCount', { count: countStudents(rows) }),
         attentionCount > 0 && t('students.attentionCount', { count: attentionCount }),
       )}
-      actions={
-        rows.length > 0
-          ? [
-              {
-                icon: 'download-outline',
-                label: t('reports.export'),
-                isLoading: isExporting,
-                onPress: () => exportCsv(t('students.title')),
-              },
-            ]
-          : []
-      }
+      actions={rows.length > 0 ? [exportAction] : []}
     >
       <QueryBoundary query={query}>
         {() => (
@@ -106,12 +101,21 @@ export function StudentListScreen(): ReactElement {
             table={{ columns, onPressRow: openStudent }}
             placeholder={
               rows.length > 0 ? (
-                <EmptyPlaceholder icon="search-outline" title={t('students.noMatch')} />
+                <EmptyPlaceholder
+                  icon="search-outline"
+                  title={t('students.noMatch')}
+                  action={{
+                    label: t('students.clearSearch'),
+                    variant: 'outline',
+                    onPress: () => setSearch(''),
+                  }}
+                />
               ) : (
                 <EmptyPlaceholder
                   icon="people-outline"
                   title={t(`students.empty.${role}.title`)}
                   message={t(`students.empty.${role}.message`)}
+                  action={role === 'head' ? peopleAction : undefined}
                 />
               )
             }

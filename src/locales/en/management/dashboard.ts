@@ -15,6 +15,7 @@ export const dashboard = {
   queue_other: '{{name}}: {{count}} forms waiting',
   oldest_one: 'Oldest {{count}} day',
   oldest_other: 'Oldest {{count}} days',
+  overdueCount: '{{number}} over 7 days',
   sentToday: 'Sent today',
   allClear: {
     title: 'Nothing needs you',

@@ -38,6 +38,8 @@ export const reports = {
   noInternshipsMessage: 'Add an internship in Setup, and its figures will appear here.',
   noConsultants: 'No consultants yet',
   noConsultantsMessage: 'Add consultants in People.',
+  openSetup: 'Open Setup',
+  openPeople: 'Open People',
   period: {
     title: 'Term and dates',
     term: 'Term',

@@ -2,6 +2,7 @@ export const students = {
   title: 'Students',
   search: 'Search by name or number',
   noMatch: 'No students match',
+  clearSearch: 'Clear search',
   needAttention: 'Need attention',
   onTrack: 'On track',
   notRunning: 'Not in an internship now',

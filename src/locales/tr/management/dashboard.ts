@@ -6,8 +6,8 @@ export const dashboard = {
   reviewQueue: 'Bekleyen formlar',
   unassignedStudents_one: '{{count}} öğrencinin danışmanı yok',
   unassignedStudents_other: '{{count}} öğrencinin danışmanı yok',
-  unassignedForms_one: '{{count}} formun değerlendireni yok',
-  unassignedForms_other: '{{count}} formun değerlendireni yok',
+  unassignedForms_one: '{{count}} form danışman bekliyor',
+  unassignedForms_other: '{{count}} form danışman bekliyor',
   openProblems_one: '{{count}} sorun bildirimi çözüm bekliyor',
   openProblems_other: '{{count}} sorun bildirimi çözüm bekliyor',
   onlyHeadCanReview: 'Değerlendirin ya da danışman atayın',
@@ -15,6 +15,7 @@ export const dashboard = {
   queue_other: '{{name}}: {{count}} form bekliyor',
   oldest_one: 'En eskisi {{count}} günlük',
   oldest_other: 'En eskisi {{count}} günlük',
+  overdueCount: '{{number}} form 7 günü aştı',
   sentToday: 'Bugün gönderildi',
   allClear: {
     title: 'Sizi bekleyen iş yok',

@@ -6,7 +6,7 @@ import { useSession } from '@/providers/sessionContext';
 
 export type Dashboard = Schemas['DashboardResponse'];
 
-export function useDashboard(): UseQueryResult<Dashboard> {
+export function useDepartmentOverview(): UseQueryResult<Dashboard> {
   const { api } = useSession();
   return useQuery({ queryKey: ['dashboard'], queryFn: () => getDashboard(api) });
 }

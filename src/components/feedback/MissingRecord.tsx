@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+
+import { EmptyPlaceholder } from './EmptyPlaceholder';
 
 /** The body of a screen whose id matches no row that the user can read. */
 export function MissingRecord(): ReactElement {

@@ -8,7 +8,7 @@ import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import type { StudentProgress } from '../attention';
-import { AttentionText, StudentRing } from './StudentRow';
+import { AttentionText, StudentRing } from '../components/StudentRow';
 
 type ColumnName =
   'name' | 'internship' | 'consultant' | 'goalsMet' | 'pending' | 'lastForm' | 'progress';

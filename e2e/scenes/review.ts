@@ -32,6 +32,12 @@ export const scenes: Scene[] = [
   { name: 'review-queue', role: 'consultant', path: 'review', hasStates: true },
   { name: 'review-queue-head', role: 'head', path: 'review?filter=unassigned' },
   {
+    name: 'review-queue-filtered',
+    role: 'head',
+    path: 'dashboard',
+    prepare: ({ page }) => press(page, /Ayşe Arslan/),
+  },
+  {
     name: 'review-filter',
     role: 'head',
     path: 'review',

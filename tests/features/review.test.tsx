@@ -206,6 +206,16 @@ test('the filter sheet offers the internship and the form', async () => {
   await expectText('Form');
 });
 
+test("a head removes the filter of one consultant's queue in one tap", async () => {
+  await department.submit();
+  await department.submit({}, await enrolStudent(department.head, 'Şule Işık'));
+  await launchAppAs(department.head);
+  await press(/1 form waiting/);
+  await expectText('1 waiting');
+  await press(/^Remove filter/);
+  await expectText('2 waiting');
+});
+
 test('a head withdraws an approval with a reason', async () => {
   const [submission] = await submitForms(1);
   await department.approve(submission);

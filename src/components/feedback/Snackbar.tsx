@@ -102,6 +102,6 @@ const useStyles = defineStyles((palette) => ({
     pointerEvents: 'none',
   },
   // Beside the sidebar, and so clear of the decision buttons of a review pane.
-  wideOverlay: { left: sizes.sidebar + spacing.md + spacing.lg, maxWidth: 360 },
+  wideOverlay: { left: sizes.sidebar + spacing.md + spacing.lg, maxWidth: '30%' },
   snackbar: { borderRadius: radii.input, boxShadow: `0 6px 24px ${palette.floatingShadow}` },
 }));

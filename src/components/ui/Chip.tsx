@@ -10,6 +10,8 @@ import { SelectedChipContext, useChipLayout, useChipScroll } from './useChipScro
 
 interface ChipProps {
   label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** `radio` is one of a set, `checkbox` is a toggle, and `button` performs an action. */
   role?: 'radio' | 'checkbox' | 'button';
@@ -25,7 +27,7 @@ export function Chip(props: ChipProps): ReactElement {
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={props.accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       onLayout={useChipLayout(isSelected)}

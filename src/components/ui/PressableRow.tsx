@@ -17,12 +17,7 @@ export function PressableRow({ style, ...props }: TouchableProps): ReactElement 
       {...getSpaceKeyProps(props)}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      style={({ pressed }) => [
-        styles.row,
-        isHovered && styles.hovered,
-        pressed && styles.pressed,
-        style,
-      ]}
+      style={({ pressed }) => [styles.row, (isHovered || pressed) && styles.active, style]}
     />
   );
 }
@@ -30,6 +25,5 @@ export function PressableRow({ style, ...props }: TouchableProps): ReactElement 
 const useStyles = defineStyles((palette) => ({
   // The card clips a focus ring that lies outside the row.
   row: { outlineOffset: -2 },
-  hovered: { backgroundColor: palette.input },
-  pressed: { backgroundColor: palette.pressed },
+  active: { backgroundColor: palette.pressed },
 }));

@@ -38,6 +38,7 @@ export const review = {
   filters: {
     title: 'Filter',
     clear: 'Clear filters',
+    remove: 'Remove filter: {{label}}',
     overdue: 'Over 7 days',
     resubmitted: 'Resubmitted',
     late: 'Late upload',

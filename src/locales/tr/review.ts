@@ -38,6 +38,7 @@ export const review = {
   filters: {
     title: 'Filtrele',
     clear: 'Filtreleri temizle',
+    remove: 'Filtreyi kaldır: {{label}}',
     overdue: '7 günü aşan',
     resubmitted: 'Yeniden gönderilen',
     late: 'Geç gönderim',

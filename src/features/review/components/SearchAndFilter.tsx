@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
 import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { ButtonRow, Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { useFilterOptions } from '@/features/reports/hooks/useReports';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -60,8 +60,8 @@ export function SearchAndFilter(props: SearchAndFilterProps): ReactElement {
         .map(({ id, full_name }) => ({ value: id, label: full_name })),
     },
   ] as const;
-  const activeLabels = fields.map(
-    ({ name, options }) => options.find(({ value }) => value === filters[name])?.label,
+  const activeFilters = fields.flatMap(({ name, options }) =>
+    options.filter(({ value }) => value === filters[name]).map(({ label }) => ({ name, label })),
   );
 
   function changeFilter(name: keyof QueueFilters, value: string | null): void {
@@ -83,9 +83,18 @@ export function SearchAndFilter(props: SearchAndFilterProps): ReactElement {
         />
       </Row>
       {isFiltered && (
-        <Text variant="label" color="primary">
-          {joinDetails(...activeLabels)}
-        </Text>
+        <ChipGroup>
+          {activeFilters.map(({ name, label }) => (
+            <Chip
+              key={name}
+              role="button"
+              icon="close"
+              label={label}
+              accessibilityLabel={t('review.filters.remove', { label })}
+              onPress={() => changeFilter(name, null)}
+            />
+          ))}
+        </ChipGroup>
       )}
       <Sheet title={t('review.filters.title')} isOpen={isOpen} onClose={close}>
         {query.data ? (

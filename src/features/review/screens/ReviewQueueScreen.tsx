@@ -174,4 +174,7 @@ export function ReviewQueueScreen(
   );
 }
 
-const styles = StyleSheet.create({ listPane: { width: '42%' }, wholeWidth: { flex: 1 } });
+const styles = StyleSheet.create({
+  listPane: { width: '42%', minWidth: 370 },
+  wholeWidth: { flex: 1 },
+});

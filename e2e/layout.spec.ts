@@ -60,6 +60,6 @@ test('nothing moves in a browser that prefers reduced motion', async ({ departme
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.route('**/*format=csv*', () => undefined);
   await press(page, 'Export CSV');
-  await expect(page.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Export CSV', disabled: true })).toBeVisible();
   expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
 });

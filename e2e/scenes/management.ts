@@ -80,6 +80,7 @@ const headScenes: Omit<Scene, 'role'>[] = [
     path: 'people',
     prepare: ({ page, text }) => press(page, text.people.add.title),
   },
+  { name: 'people-unassigned', path: 'people?filter=unassigned' },
   { name: 'people-staff', path: 'people?filter=staff' },
   { name: 'people-select', path: 'people', prepare: selectStudents },
   { name: 'person-student', path: buildPersonPath('elif@example.edu') },

@@ -59,8 +59,7 @@ test('the dashboard leads to assigning every student without a consultant', asyn
   await enrolStudent(department.head, 'Selin Öz');
   await launchAppAs(department.head);
   await press(/2 students have no consultant/);
-  await press('Select students');
-  await press('Select all');
+  await press('Assign a consultant');
   await press('Assign (2)');
   await pickOption('Consultant', department.consultant.profile.id);
   await press('Assign');
@@ -68,6 +67,15 @@ test('the dashboard leads to assigning every student without a consultant', asyn
   await expectText('Every student has a consultant');
   const names = (await listEnrollments()).map((enrollment) => enrollment.consultant_name);
   expect(names).toEqual(Array(3).fill('Ayşe Arslan'));
+});
+
+test('Select all selects only the students who match the search', async () => {
+  await enrolStudent(department.head, 'Ece Tan');
+  await openPeople();
+  await typeInto('Search by name, e-mail or number', 'Ece Tan');
+  await press('Select students');
+  await press('Select all');
+  expect(await screen.findByRole('button', { name: 'Assign (1)' })).toBeEnabled();
 });
 
 test('the student of a deactivated consultant is listed as having none', async () => {

@@ -4,6 +4,7 @@ import type { Page } from '@/api/types';
 import '@tests/support/preloadHeadScreens';
 import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
 import { buildEmail, createDepartment, type Department } from '@tests/support/department';
+import { pickOption } from '@tests/support/formInputs';
 import { bytesByUri, enableNativeUploads } from '@tests/support/nativeUploads';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -63,6 +64,14 @@ test('a list without internship codes is enrolled in the internship that is open
   await press('Enrol 1 student');
   await press('Done');
   await expectText('2 students enrolled');
+});
+
+test('a file without internship codes is accepted once an internship is chosen', async () => {
+  await chooseRoster(['email,full_name,student_number', `${buildEmail('ece')},Ece Tan,1`]);
+  await expectText(/These columns are missing: Internship code/);
+  await pickOption('Internship', 'EBE-402');
+  await press('Check again');
+  await expectText('Ready to enrol');
 });
 
 test('an unknown header is named', async () => {

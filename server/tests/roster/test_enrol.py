@@ -8,30 +8,33 @@ ROW = {
 }
 
 
-def enrol(department, *rows, path="/enrol"):
+def enrol_rows(department, *rows, path="/enrol"):
     results = department.head.post(path, {"rows": list(rows)})["rows"]
     return [result["error_code"] or result["status"] for result in results]
 
 
 def test_valid_row_is_imported_and_invalid_row_skipped(department):
-    assert enrol(department, ROW | {"email": "ece"}, ROW) == ["invalid_email", "created"]
+    assert enrol_rows(department, ROW | {"email": "ece"}, ROW) == ["invalid_email", "created"]
     (student,) = department.head.list_items("/users", role="student")
     assert student["student_number"] == "00417"
 
 
 def test_dry_run_writes_nothing(department):
-    assert enrol(department, ROW, path="/enrol?dry_run=true") == ["created"]
+    assert enrol_rows(department, ROW, path="/enrol?dry_run=true") == ["created"]
     assert department.head.list_items("/users", role="student") == []
 
 
 def test_second_import_changes_nothing(department):
-    enrol(department, ROW)
-    assert enrol(department, ROW | {"email": "Ece.Tan@Example.edu "}) == ["unchanged"]
+    enrol_rows(department, ROW)
+    assert enrol_rows(department, ROW | {"email": "Ece.Tan@Example.edu "}) == ["unchanged"]
 
 
 def test_known_student_gains_an_enrollment(department):
     department.create_internship("EBE-403")
-    assert enrol(department, ROW, ROW | {"internship_code": "EBE-403"}) == ["created", "enrolled"]
+    assert enrol_rows(department, ROW, ROW | {"internship_code": "EBE-403"}) == [
+        "created",
+        "enrolled",
+    ]
 
 
 @pytest.mark.parametrize(
@@ -47,9 +50,9 @@ def test_known_student_gains_an_enrollment(department):
     ],
 )
 def test_row_error(department, changes, expected_error):
-    assert enrol(department, ROW, ROW | changes)[1] == expected_error
+    assert enrol_rows(department, ROW, ROW | changes)[1] == expected_error
 
 
 def test_preview_reports_an_address_of_another_department(department, other_department):
     row = ROW | {"email": other_department.head.email}
-    assert enrol(department, row, path="/enrol?dry_run=true") == ["email_unavailable"]
+    assert enrol_rows(department, row, path="/enrol?dry_run=true") == ["email_unavailable"]

@@ -130,6 +130,13 @@ export function FieldList(props: FieldListProps): ReactElement {
     <>
       <RowCard>
         {fields.map(renderField)}
+        {fields.length === 0 && (
+          <ListRow
+            leading={<IconTile name="list" tone="neutral" />}
+            title={t('builder.noFields.title')}
+            subtitle={t('builder.noFields.message')}
+          />
+        )}
         <Row style={styles.footer}>
           <Button
             variant="link"

@@ -57,6 +57,14 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
     label: t('people.add.title'),
     onPress: () => setOpenSheet('add'),
   };
+  const selectAll = (): void =>
+    setSelectedIds(new Set([...(selectedIds ?? []), ...assignable.map(({ id }) => id)]));
+  const assignAction: HeaderAction = {
+    icon: 'person-add',
+    label: t('people.assign.action'),
+    onPress: selectAll,
+  };
+  const primaryAction = filter === 'unassigned' && assignable.length > 0 ? assignAction : addAction;
   const selectAction: HeaderAction = {
     icon: selectedIds ? 'close' : 'checkbox-outline',
     label: t(selectedIds ? 'common.cancel' : 'people.assign.select'),
@@ -71,11 +79,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
 
   const selectionFooter = selectedIds && (
     <ButtonRow>
-      <Button
-        variant="outline"
-        label={t('people.assign.selectAll')}
-        onPress={() => setSelectedIds(new Set([...selectedIds, ...assignable.map(({ id }) => id)]))}
-      />
+      <Button variant="outline" label={t('people.assign.selectAll')} onPress={selectAll} />
       <Button
         label={t('people.assign.selected', { count: selected.length })}
         shouldGrow
@@ -90,7 +94,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
       title={t('people.title')}
       subtitle={t(selectedIds ? 'people.assign.selectHint' : 'people.subtitle')}
       actions={selectedIds || assignable.length > 0 ? [selectAction] : []}
-      primaryAction={selectedIds ? undefined : addAction}
+      primaryAction={selectedIds ? undefined : primaryAction}
       footer={selectionFooter}
       isFullWidth
     >

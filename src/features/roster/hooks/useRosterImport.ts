@@ -20,6 +20,8 @@ export interface RosterImport {
   isImported: boolean;
   error: unknown;
   chooseFile: () => void;
+  /** Undefined unless the preview has failed. */
+  retryPreview: (() => void) | undefined;
   confirmImport: () => void;
 }
 
@@ -57,6 +59,7 @@ export function useRosterImport(defaultInternshipCode: string | null): RosterImp
     isImported: importing.isSuccess,
     error: picking.error ?? preview.error ?? importing.error,
     chooseFile: () => picking.mutate(),
+    retryPreview: file && preview.isError ? () => preview.mutate(file) : undefined,
     confirmImport: () => file && importing.mutate(file),
   };
 }

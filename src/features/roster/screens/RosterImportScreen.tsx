@@ -32,7 +32,7 @@ export function RosterImportScreen({
   const describeError = useErrorMessage();
   const [internshipCode, setInternshipCode] = useState(route.params?.internshipCode ?? null);
   const rosterImport = useRosterImport(internshipCode);
-  const { roster, error, isImported, fileName } = rosterImport;
+  const { roster, error, isImported, fileName, retryPreview } = rosterImport;
   const count = roster ? countEnrolledStudents(roster) : 0;
   const errorBanner = error ? (
     <Banner
@@ -51,6 +51,9 @@ export function RosterImportScreen({
         <>
           {roster && errorBanner}
           <ButtonRow>
+            {retryPreview && (
+              <Button variant="outline" label={t('roster.checkAgain')} onPress={retryPreview} />
+            )}
             <Button
               variant={roster ? 'outline' : 'primary'}
               label={t(roster ? 'roster.chooseAnother' : 'roster.choose')}

@@ -22,6 +22,7 @@ export const builder = {
     preview: 'Preview',
   },
   addField: 'Add a field',
+  noFields: { title: 'No fields yet', message: 'Add one for each thing that a student records.' },
   untitledField: 'Untitled field',
   requiredMark: 'required',
   moveUp: 'Move {{label}} up',

@@ -11,6 +11,7 @@ export const roster = {
   sample: 'Get a sample file',
   sampleName: 'Student list',
   previewFailed: 'This file could not be checked',
+  checkAgain: 'Check again',
   importFailed: 'The enrolment did not finish',
   row: 'Row {{number}}',
   line: 'Line {{number}} of the file',

@@ -60,7 +60,7 @@ export const setup = {
     },
     copyHint: 'The copy gets the goals, forms and counting rules, but no students.',
     code: 'Internship code',
-    codeHint: 'Each internship has its own. Student lists can name it.',
+    codeHint: 'Each internship has its own code.',
     examples: { code: 'e.g. MID-402', site: 'e.g. City Hospital', unit: 'e.g. Labour ward' },
     site: 'Site',
     unit: 'Unit',

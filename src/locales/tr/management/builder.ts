@@ -22,6 +22,10 @@ export const builder = {
     preview: 'Önizleme',
   },
   addField: 'Alan ekle',
+  noFields: {
+    title: 'Henüz alan yok',
+    message: 'Öğrencinin kaydedeceği her bilgi için bir alan ekleyin.',
+  },
   untitledField: 'Adsız alan',
   requiredMark: 'zorunlu',
   moveUp: '{{label}}: yukarı taşı',

@@ -11,6 +11,7 @@ export const roster = {
   sample: 'Örnek dosyayı al',
   sampleName: 'Öğrenci listesi',
   previewFailed: 'Bu dosya denetlenemedi',
+  checkAgain: 'Yeniden denetle',
   importFailed: 'Kayıt tamamlanamadı',
   row: 'Sıra {{number}}',
   line: 'Dosyada {{number}}. satır',

@@ -50,6 +50,7 @@ test('a screenshot that is queued offline survives a reload and reaches the head
   await expectText(student, 'Remove image');
   await press(student, 'Send');
   await expectText(student, '1 problem report waiting to upload');
+  await expect(student).toHaveURL(/\/help$/);
   await student.reload();
   await expectText(student, 'Queued');
   await student.context().setOffline(false);

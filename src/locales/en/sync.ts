@@ -1,8 +1,5 @@
 export const sync = {
-  waiting_one: '{{count}} form waiting to upload',
-  waiting_other: '{{count}} forms waiting to upload',
-  reportsWaiting_one: '{{count}} problem report waiting to upload',
-  reportsWaiting_other: '{{count}} problem reports waiting to upload',
+  waiting: '{{items}} waiting to upload',
   savedOnDevice: 'Saved on this device',
   sendNow: 'Send now',
   notUpdated: 'Could not update',

@@ -1,8 +1,5 @@
 export const sync = {
-  waiting_one: '{{count}} form gönderilmeyi bekliyor',
-  waiting_other: '{{count}} form gönderilmeyi bekliyor',
-  reportsWaiting_one: '{{count}} sorun bildirimi gönderilmeyi bekliyor',
-  reportsWaiting_other: '{{count}} sorun bildirimi gönderilmeyi bekliyor',
+  waiting: '{{items}} gönderilmeyi bekliyor',
   savedOnDevice: 'Bu cihaza kaydedildi',
   sendNow: 'Şimdi gönder',
   notUpdated: 'Güncellenemedi',

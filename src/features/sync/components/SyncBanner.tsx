@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { joinDetails } from '@/domain/text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useStudentData } from '@/providers/studentDataContext';
 
 import { useStoreWhileFocused } from '../hooks/useStoreWhileFocused';
+import { formatUnsentCounts } from '../unsentWork';
 
 function countQueued(itemById: ReadonlyMap<string, { status: string }>): number {
   return [...itemById.values()].filter(({ status }) => status === 'queued').length;
@@ -20,9 +20,10 @@ export function SyncBanner(): ReactElement {
   const { isSyncing, error, isDeviceClockWrong } = useStoreWhileFocused(syncEngine.status);
   const { catalog, localCopies } = useStoreWhileFocused(logbook.state);
   const { reports } = useStoreWhileFocused(problemReports.state);
-  const formCount = countQueued(localCopies);
-  const reportCount = countQueued(reports);
-  const queuedCount = formCount + reportCount;
+  const queuedItems = formatUnsentCounts(t, {
+    formCount: countQueued(localCopies),
+    reportCount: countQueued(reports),
+  });
   const action = { isLoading: isSyncing, onPress: () => void syncEngine.synchronize() };
   const isOffline = !useIsConnected() || error?.code === 'network_error';
   return (
@@ -35,19 +36,16 @@ export function SyncBanner(): ReactElement {
           message={t('sync.wrongClock.message')}
         />
       )}
-      {queuedCount > 0 && (
+      {queuedItems !== '' && (
         <Banner
           tone="info"
           icon={error ? 'cloud-offline-outline' : 'cloud-upload-outline'}
-          title={joinDetails(
-            formCount > 0 && t('sync.waiting', { count: formCount }),
-            reportCount > 0 && t('sync.reportsWaiting', { count: reportCount }),
-          )}
+          title={t('sync.waiting', { items: queuedItems })}
           message={error && !isOffline ? describeError(error) : t('sync.savedOnDevice')}
           action={{ ...action, label: t('sync.sendNow') }}
         />
       )}
-      {queuedCount === 0 && (error || isOffline) && catalog && (
+      {queuedItems === '' && (error || isOffline) && catalog && (
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"

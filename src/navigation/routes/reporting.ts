@@ -1,7 +1,7 @@
 import { useOpenProblemCount } from '@/features/help/hooks/useOpenProblemCount';
 
-import { loadScreen } from '../loadScreen';
 import type { RouteDefinition, TabDefinition } from '../types';
+import { loadStaffScreen } from './loadStaffScreen';
 
 declare module '../types' {
   interface TabParams {
@@ -16,12 +16,7 @@ declare module '../types' {
   }
 }
 
-const importStudentScreens = (): Promise<typeof import('@/features/students/screens')> =>
-  import('@/features/students/screens');
-const importReportScreens = (): Promise<typeof import('@/features/reports/screens')> =>
-  import('@/features/reports/screens');
-
-const StudentListScreen = loadScreen(importStudentScreens, 'StudentListScreen');
+const StudentListScreen = loadStaffScreen('StudentListScreen');
 
 const REPORTS_TAB = {
   path: 'reports',
@@ -46,13 +41,13 @@ export const tabs: TabDefinition[] = [
     ...REPORTS_TAB,
     name: 'ConsultantReports',
     roles: ['consultant'],
-    component: loadScreen(importReportScreens, 'ConsultantReportsScreen'),
+    component: loadStaffScreen('ConsultantReportsScreen'),
   },
   {
     ...REPORTS_TAB,
     name: 'DepartmentReports',
     roles: ['head'],
-    component: loadScreen(importReportScreens, 'DepartmentReportsScreen'),
+    component: loadStaffScreen('DepartmentReportsScreen'),
     useBadgeCount: useOpenProblemCount,
   },
 ];
@@ -63,12 +58,12 @@ export const routes: RouteDefinition[] = [
     name: 'StudentDetail',
     path: 'students/:studentId',
     roles: ['consultant', 'head'],
-    component: loadScreen(importStudentScreens, 'StudentDetailScreen'),
+    component: loadStaffScreen('StudentDetailScreen'),
   },
   {
     name: 'InternshipReport',
     path: 'reports/internships/:internshipId',
     roles: ['head'],
-    component: loadScreen(importReportScreens, 'InternshipReportScreen'),
+    component: loadStaffScreen('InternshipReportScreen'),
   },
 ];

@@ -1,8 +1,8 @@
 import { usePendingCount } from '@/features/review/hooks/useQueueSummary';
 import type { QueueFilters } from '@/features/review/queue';
 
-import { loadScreen } from '../loadScreen';
 import type { RouteDefinition, TabDefinition } from '../types';
+import { loadStaffScreen } from './loadStaffScreen';
 
 declare module '../types' {
   interface TabParams {
@@ -16,10 +16,7 @@ declare module '../types' {
   }
 }
 
-const importScreens = (): Promise<typeof import('@/features/review/screens')> =>
-  import('@/features/review/screens');
-
-const ReviewQueueScreen = loadScreen(importScreens, 'ReviewQueueScreen');
+const ReviewQueueScreen = loadStaffScreen('ReviewQueueScreen');
 
 export const tabs: TabDefinition[] = [
   {
@@ -41,12 +38,12 @@ export const routes: RouteDefinition[] = [
     name: 'SubmissionList',
     path: 'submissions',
     roles: ['consultant', 'head'],
-    component: loadScreen(importScreens, 'SubmissionListScreen'),
+    component: loadStaffScreen('SubmissionListScreen'),
   },
   {
     name: 'SubmissionReview',
     path: 'submissions/:submissionId',
     roles: ['consultant', 'head'],
-    component: loadScreen(importScreens, 'SubmissionReviewScreen'),
+    component: loadStaffScreen('SubmissionReviewScreen'),
   },
 ];

@@ -1,3 +1,0 @@
-export { ConsultantReportsScreen } from './ConsultantReportsScreen';
-export { DepartmentReportsScreen } from './DepartmentReportsScreen';
-export { InternshipReportScreen } from './InternshipReportScreen';

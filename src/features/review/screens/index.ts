@@ -1,3 +1,0 @@
-export { ReviewQueueScreen } from './ReviewQueueScreen';
-export { SubmissionListScreen } from './SubmissionListScreen';
-export { SubmissionReviewScreen } from './SubmissionReviewScreen';

@@ -1,2 +1,0 @@
-export { StudentDetailScreen } from './StudentDetailScreen';
-export { StudentListScreen } from './StudentListScreen';

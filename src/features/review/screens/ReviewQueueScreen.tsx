@@ -90,7 +90,8 @@ export function ReviewQueueScreen(
     );
   }
 
-  const hasControls = items.length > 0 || isFiltered || text !== '' || !query.data;
+  const isLoading = !query.data && !query.error;
+  const hasControls = items.length > 0 || isFiltered || text !== '' || isLoading;
   return (
     <Screen
       isFullWidth

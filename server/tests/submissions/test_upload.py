@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tests.support.department import BIRTH_VALUES
+from tests.support.locks import wait_until_blocking
 
 
 def list_audit_actions(sql, upload):
@@ -89,6 +90,18 @@ def test_one_of_two_different_resubmissions_wins(department):
     with ThreadPoolExecutor(2) as executor:
         responses = list(executor.map(department.put_upload, resubmissions))
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_resubmission_returns_409_if_the_approval_is_reverted_during_the_upload(department, sql):
+    pending, approved = department.submit(), department.submit()
+    department.approve(approved)
+    body = {"items": [pending, build_resubmission(approved, 3300)]}
+    with ThreadPoolExecutor(1) as executor, sql.transaction():
+        sql.execute("SELECT FROM submissions WHERE id = %s FOR UPDATE", [pending["id"]])
+        batch = executor.submit(department.student.post, "/submissions/batch", body)
+        wait_until_blocking(sql)
+        department.head.post(f"/submissions/{approved['id']}/revert", {"reason": "Wrong form."})
+    assert batch.result()["items"][1]["status_code"] == 409
 
 
 def test_id_of_another_student_returns_403(department):

@@ -61,6 +61,8 @@ UPDATE_SUBMISSIONS = text(
 @dataclass
 class StoredSubmission:
     row: Submission
+    # False if the row was approved when the lock was taken, even if a head has reverted it since.
+    is_locked: bool
     values_by_revision: dict[int, dict[str, Any]] = field(default_factory=dict)
 
 
@@ -70,14 +72,14 @@ def lock_stored_submissions(
     session = transaction.session
     is_requested = Submission.id.in_(submission_ids)
     # The row policy hides approved rows from FOR UPDATE, so a second query reads all of them.
-    session.execute(
+    locked_ids = session.scalars(
         select(Submission.id)
         .where(is_requested)
         .order_by(Submission.id)
         .with_for_update(key_share=True)
-    )
+    ).all()
     stored = {
-        row.id: StoredSubmission(row, {row.revision: row.values})
+        row.id: StoredSubmission(row, row.id in locked_ids, {row.revision: row.values})
         for row in session.scalars(select(Submission).where(is_requested))
     }
     for earlier in session.scalars(
@@ -101,7 +103,7 @@ def build_row(
         if is_same_form and stored.values_by_revision.get(upload.revision) == answers:
             return None
         is_newer = upload.revision > stored.row.revision
-        if not is_same_form or not is_newer or stored.row.status == "approved":
+        if not is_same_form or not is_newer or not stored.is_locked:
             raise ConflictError(
                 "revision_conflict",
                 f"revision={upload.revision} cannot replace stored "

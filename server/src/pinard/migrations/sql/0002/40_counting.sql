@@ -20,9 +20,10 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     sign integer := TG_ARGV[0];
 BEGIN
-    -- Waits for a recount, so that the rows are matched with the rules that it has applied.
-    PERFORM lock_key_shared('rules:' || template_id)
-    FROM (SELECT DISTINCT template_id FROM changed_rows) AS templates;
+    -- Waits for a recount, so that the rows are matched with the rules that it has applied. With a
+    -- lock per template, a transaction of two statements would take its locks out of order.
+    PERFORM lock_key_shared('rules:' || department_id)
+    FROM (SELECT DISTINCT department_id FROM changed_rows) AS departments;
     -- One lock per student, taken in order, so that uploads and reviews cannot deadlock here.
     PERFORM lock_key('counts:' || student_id)
     FROM (SELECT DISTINCT student_id FROM changed_rows ORDER BY student_id) AS students;
@@ -62,7 +63,7 @@ FOR EACH STATEMENT EXECUTE FUNCTION update_submission_counts('-1');
 
 -- Replaces the counts of a template. It writes no submission.
 CREATE FUNCTION recount_template(counted_template_id uuid) RETURNS void LANGUAGE sql AS $$
-    SELECT lock_key('rules:' || counted_template_id);
+    SELECT lock_key('rules:' || department_id) FROM templates WHERE id = counted_template_id;
 
     DELETE FROM submission_counts WHERE template_id = counted_template_id;
     INSERT INTO submission_counts (department_id, student_id, enrollment_id, template_id,
@@ -80,7 +81,7 @@ CREATE FUNCTION recount_changed_templates() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
     PERFORM recount_template(template_id)
-    FROM (SELECT DISTINCT template_id FROM changed_rows ORDER BY template_id) AS templates;
+    FROM (SELECT DISTINCT template_id FROM changed_rows) AS templates;
     RETURN NULL;
 END
 $$;

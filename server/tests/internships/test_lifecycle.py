@@ -79,6 +79,21 @@ def test_future_end_date_reopens_the_internship_and_its_completed_enrollments(de
     assert list_enrollment_statuses(department) == ["active", "withdrawn"]
 
 
+def test_reopening_keeps_an_enrollment_that_was_completed_before_closing(department, clock):
+    department.head.patch(
+        f"/enrollments/{department.student.enrollment_id}", {"status": "completed"}
+    )
+    close_internship(department)
+    move_end_date(department, clock.now.date() + timedelta(days=1))
+    assert list_enrollment_statuses(department) == ["completed"]
+
+
+def test_reopening_keeps_the_upload_deadline(department, clock):
+    close_internship(department)
+    reopened = move_end_date(department, clock.now.date() + timedelta(days=20))
+    assert reopened["late_upload_until"] == department.internship["late_upload_until"]
+
+
 def test_past_end_date_keeps_the_internship_closed(department, clock):
     close_internship(department)
     assert move_end_date(department, clock.now.date() - timedelta(days=1))["is_closed"] is True

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
@@ -37,17 +37,19 @@ def record_status_events(
 
 def replace_enrollment_status(
     transaction: Transaction,
-    internship_id: UUID,
+    condition: ColumnElement[bool],
     old_status: EnrollmentStatus,
     new_status: EnrollmentStatus,
-) -> None:
+) -> Sequence[UUID]:
+    """Return the ids of the changed enrollments."""
     changed_ids = transaction.session.scalars(
         update(Enrollment)
-        .where(Enrollment.internship_id == internship_id, Enrollment.status == old_status)
+        .where(condition, Enrollment.status == old_status)
         .values(status=new_status)
         .returning(Enrollment.id)
     ).all()
     record_status_events(transaction, changed_ids, new_status)
+    return changed_ids
 
 
 def update_enrollment(

@@ -7,6 +7,7 @@ from sqlalchemy import insert, select
 
 from pinard.audit.recording import record_events
 from pinard.database import Transaction
+from pinard.enrollments.models import Enrollment
 from pinard.enrollments.service import replace_enrollment_status
 from pinard.errors import ConflictError
 from pinard.goals.models import Goal
@@ -106,10 +107,16 @@ def close_internship(
     end_date = min(internship.end_date, transaction.today)
     late_upload_until = request.late_upload_until or internship.late_upload_until
     validate_dates(internship.start_date, end_date, late_upload_until)
+    is_member = Enrollment.internship_id == internship_id
+    completed_ids = replace_enrollment_status(transaction, is_member, "active", "completed")
     transaction.update_row(
         internship,
-        {"end_date": end_date, "late_upload_until": late_upload_until, "is_closed": True},
+        {
+            "end_date": end_date,
+            "late_upload_until": late_upload_until,
+            "is_closed": True,
+            "closed_enrollment_ids": [*internship.closed_enrollment_ids, *completed_ids],
+        },
     )
-    replace_enrollment_status(transaction, internship_id, "active", "completed")
     record_events(transaction, "internship", [internship_id], "closed")
     return InternshipResponse.model_validate(internship)

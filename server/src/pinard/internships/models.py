@@ -1,7 +1,8 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, false
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, Uuid, false
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pinard.models import DepartmentRow, build_department_reference
@@ -26,4 +27,6 @@ class Internship(DepartmentRow):
     end_date: Mapped[date]
     late_upload_until: Mapped[date]
     is_closed: Mapped[bool] = mapped_column(server_default=false())
+    # The enrollments that closing has completed, which reopening makes active again.
+    closed_enrollment_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     active: Mapped[bool] = mapped_column(default=True)

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from pinard.audit.recording import insert_audited_row, record_events, update_audited_row
 from pinard.database import Transaction
+from pinard.enrollments.models import Enrollment
 from pinard.enrollments.service import replace_enrollment_status
 from pinard.errors import InvalidInputError
 from pinard.internships.models import Internship
@@ -47,22 +48,28 @@ def create_internship(transaction: Transaction, request: InternshipCreate) -> In
 
 
 def reopen_internship(transaction: Transaction, internship: Internship) -> None:
-    transaction.update_row(internship, {"is_closed": False})
-    replace_enrollment_status(transaction, internship.id, "completed", "active")
+    was_active = Enrollment.id.in_(internship.closed_enrollment_ids)
+    replace_enrollment_status(transaction, was_active, "completed", "active")
+    transaction.update_row(internship, {"is_closed": False, "closed_enrollment_ids": []})
     record_events(transaction, "internship", [internship.id], "reopened")
+
+
+def move_upload_deadline(internship: Internship, end_date: date) -> date:
+    """Keep the length of the grace period, unless closing has stretched it by ending early."""
+    if not internship.is_closed:
+        return end_date + (internship.late_upload_until - internship.end_date)
+    if end_date <= internship.late_upload_until:
+        return internship.late_upload_until
+    return end_date + DEFAULT_GRACE_PERIOD
 
 
 def update_internship(
     transaction: Transaction, internship_id: UUID, request: InternshipUpdate
 ) -> InternshipResponse:
-    """Apply `request`. Moving `end_date` alone keeps the length of the grace period.
-
-    An `end_date` after today reopens a closed internship.
-    """
+    """Apply `request`. An `end_date` after today reopens a closed internship."""
     internship = transaction.get_row(Internship, internship_id, lock=True)
     end_date = request.end_date or internship.end_date
-    grace_period = internship.late_upload_until - internship.end_date
-    late_upload_until = request.late_upload_until or end_date + grace_period
+    late_upload_until = request.late_upload_until or move_upload_deadline(internship, end_date)
     validate_dates(request.start_date or internship.start_date, end_date, late_upload_until)
     changes = request.get_changes() | {
         "late_upload_until": late_upload_until,

@@ -169,6 +169,12 @@ def upgrade() -> None:
         sa.Column("end_date", sa.Date(), nullable=False),
         sa.Column("late_upload_until", sa.Date(), nullable=False),
         sa.Column("is_closed", sa.Boolean(), server_default=sa.false(), nullable=False),
+        sa.Column(
+            "closed_enrollment_ids",
+            postgresql.ARRAY(sa.Uuid()),
+            server_default="{}",
+            nullable=False,
+        ),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
             "start_date <= end_date AND end_date <= late_upload_until",

@@ -53,6 +53,11 @@ def test_row_error(department, changes, expected_error):
     assert enrol_rows(department, ROW, ROW | changes)[1] == expected_error
 
 
+def test_closed_internship_accepts_no_new_student(department):
+    department.head.post(f"/internships/{department.internship['id']}/close", {})
+    assert enrol_rows(department, ROW) == ["internship_closed"]
+
+
 def test_preview_reports_an_address_of_another_department(department, other_department):
     row = ROW | {"email": other_department.head.email}
     assert enrol_rows(department, row, path="/enrol?dry_run=true") == ["email_unavailable"]

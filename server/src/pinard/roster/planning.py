@@ -53,21 +53,24 @@ class RosterPlan:
     new_enrollments: list[dict[str, Any]] = field(default_factory=list)
 
     def add_row(self, row: ValidRow) -> Literal["created", "enrolled", "unchanged"]:
-        internship_id = self.get_internship(row).id
+        internship = self.get_internship(row)
         consultant_id = self._find_consultant_id(row.consultant_email)
         known_student = self._find_student(row)
+        is_enrolled = known_student and (known_student.id, internship.id) in self.enrollment_keys
+        if internship.is_closed and not is_enrolled:
+            raise RowError("internship_closed")
         student = known_student or self._add_student(row)
-        key = (student.id, internship_id)
+        key = (student.id, internship.id)
         if key in self.accepted_keys:
             raise RowError("duplicate_row")
         self.accepted_keys.add(key)
-        if key in self.enrollment_keys:
+        if is_enrolled:
             return "unchanged"
         self.new_enrollments.append(
             {
                 "id": uuid4(),
                 "student_id": student.id,
-                "internship_id": internship_id,
+                "internship_id": internship.id,
                 "consultant_id": consultant_id,
             }
         )

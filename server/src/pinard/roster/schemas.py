@@ -15,6 +15,7 @@ RowErrorCode = Literal[
     "invalid_consultant_email",
     "invalid_graduation_year",
     "unknown_internship",
+    "internship_closed",
     "unknown_consultant",
     "duplicate_row",
     "email_unavailable",

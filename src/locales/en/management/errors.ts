@@ -13,6 +13,7 @@ export const errors = {
   invalid_internship_code: 'The internship code is missing or too long.',
   invalid_consultant_email: 'The consultant “{{consultant_email}}” is not an e-mail address.',
   invalid_graduation_year: 'The graduation year must be a year, such as 2028.',
+  internship_closed: 'The internship “{{internship_code}}” is closed.',
   unknown_internship: 'No active internship has the code “{{internship_code}}”.',
   unknown_consultant: 'No active consultant has the address “{{consultant_email}}”.',
   duplicate_row: 'An earlier row has the same student and internship.',

@@ -14,6 +14,7 @@ export const errors = {
   invalid_consultant_email:
     'Danışman için yazılan “{{consultant_email}}” bir e-posta adresi değil.',
   invalid_graduation_year: 'Mezuniyet yılı 2028 gibi bir yıl olmalı.',
+  internship_closed: '“{{internship_code}}” kodlu staj kapatılmış.',
   unknown_internship: '“{{internship_code}}” kodlu etkin bir staj yok.',
   unknown_consultant: '“{{consultant_email}}” adresli etkin bir danışman yok.',
   duplicate_row: 'Aynı öğrenci ve staj daha önceki bir satırda var.',

@@ -25,7 +25,7 @@ from dev.mailbox import RecordingMailer, create_mailbox_router
 from pinard.app import create_app
 from pinard.clock import get_system_time
 from pinard.departments.service import DepartmentCreate, create_department
-from pinard.migrations.runner import migrate_database
+from pinard.migrations.runner import UnknownSchemaError, migrate_database
 from pinard.settings import Settings
 
 
@@ -81,7 +81,10 @@ def main() -> None:
     except psycopg.Error as error:
         cause = str(error).splitlines()[0]
         sys.exit(f"Cannot use PostgreSQL. Start it, or set DATABASE_URL to its address ({cause}).")
-    migrate_database(database_url)
+    try:
+        migrate_database(database_url)
+    except UnknownSchemaError as error:
+        sys.exit(f"Drop the demo database (`dropdb pinard_dev`) and start again: {error}.")
     settings = Settings(
         _env_file=None,
         database_url=database_url,

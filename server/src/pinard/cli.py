@@ -18,7 +18,12 @@ from pinard.digests.service import send_digests
 from pinard.errors import ApiError
 from pinard.log_format import LOG_CONFIG
 from pinard.mail import SmtpMailer
-from pinard.migrations.runner import create_roles, is_schema_current, migrate_database
+from pinard.migrations.runner import (
+    UnknownSchemaError,
+    create_roles,
+    is_schema_current,
+    migrate_database,
+)
 from pinard.settings import DatabaseSettings, Settings
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -136,5 +141,5 @@ def main() -> None:
         sys.exit(describe_validation_error(error))
     except OperationalError as error:
         sys.exit(f"pinard: cannot use the database at DATABASE_URL: {error.orig}")
-    except ApiError as error:
-        sys.exit(f"pinard: {error.message}")
+    except (ApiError, UnknownSchemaError) as error:
+        sys.exit(f"pinard: {error}")

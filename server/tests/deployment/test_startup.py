@@ -1,3 +1,4 @@
+import psycopg
 import pytest
 
 from tests.support.databases import create_temporary_database
@@ -14,6 +15,14 @@ def test_serve_refuses_an_old_schema():
     with create_temporary_database() as database_url:
         result = run_pinard(build_environment(database_url), "serve")
     assert (result.returncode, "run `pinard migrate`" in result.stderr) == (1, True)
+
+
+def test_migrate_names_a_schema_of_another_version():
+    with create_temporary_database() as database_url:
+        with psycopg.connect(database_url) as connection:
+            connection.execute("CREATE TABLE alembic_version AS SELECT '9999' AS version_num")
+        result = run_pinard(build_environment(database_url), "migrate")
+    assert (result.returncode, "another version of Pinard" in result.stderr) == (1, True)
 
 
 def test_serve_answers_with_two_workers(database_url, log_path):

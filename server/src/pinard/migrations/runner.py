@@ -6,9 +6,14 @@ from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from alembic.util import CommandError
 from sqlalchemy import Connection
 
 from pinard.database import create_owner_engine
+
+
+class UnknownSchemaError(Exception):
+    """The database has a revision that this version has no migration for."""
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -30,7 +35,12 @@ def create_roles(database_url: str) -> None:
 
 def migrate_database(database_url: str) -> None:
     create_roles(database_url)
-    command.upgrade(build_alembic_config(database_url), "head")
+    try:
+        command.upgrade(build_alembic_config(database_url), "head")
+    except CommandError as error:
+        raise UnknownSchemaError(
+            f"the schema at DATABASE_URL belongs to another version of Pinard ({error})"
+        ) from error
 
 
 def is_schema_current(database_url: str) -> bool:

@@ -77,9 +77,9 @@ class Transaction:
         """The date in the department's time zone."""
         return self.user.today
 
-    def lock_department(self, purpose: str) -> None:
-        """Serialise the department's transactions that name the same `purpose`."""
-        self.session.execute(LOCK_KEY, {"key": f"{purpose}:{self.user.department_id}"})
+    def lock_department(self, lock_name: str) -> None:
+        """Serialise the department's transactions that use the same `lock_name`."""
+        self.session.execute(LOCK_KEY, {"key": f"{lock_name}:{self.user.department_id}"})
 
     def get_row(self, model: type[RowType], row_id: UUID, *, lock: bool = False) -> RowType:
         """Raise `InaccessibleRowError` if the row is hidden, or with `lock` if it is read-only."""

@@ -86,10 +86,10 @@ def export_submissions(
         ]
         result = transaction.session.connection().execute(SELECT_SUBMISSIONS, parameters)
         for row in prefetch_rows(result):
-            name, number, reviewer, comment, *figures, version_number, document = row
+            name, number, reviewer, comment, *record_cells, version_number, document = row
             yield [
                 *[cell and escape_formula(cell) for cell in (name, number, reviewer, comment)],
-                *figures,
+                *record_cells,
                 version_number,
                 *layout_by_version[version_number].list_cells(from_json(document)),
             ]

@@ -26,7 +26,9 @@ CURRENT_ENROLLMENTS = """
         FROM enrollments AS e
         JOIN (
             SELECT id, greatest(0, start_date - get_today(), get_today() - end_date) AS day_distance
-            FROM internships OFFSET 0
+            FROM internships
+            -- Keeps the subquery whole, so that it runs per internship and not per enrollment.
+            OFFSET 0
         ) AS i ON i.id = e.internship_id
         JOIN users AS u ON u.id = e.student_id
         WHERE e.status <> 'withdrawn' AND u.active

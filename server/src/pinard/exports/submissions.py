@@ -16,7 +16,7 @@ from pinard.exports.labels import translate_label
 from pinard.schemas import Language
 from pinard.templates.models import Template, TemplateVersion
 
-FETCH_ROW_COUNT = 2000
+FETCH_ROW_COUNT = 1000
 
 # In the order of the statement's columns.
 RECORD_COLUMN_NAMES = [

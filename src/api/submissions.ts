@@ -39,7 +39,7 @@ export async function approveSubmissions(
   api: Api,
   targets: Schemas['ReviewTarget'][],
 ): Promise<BatchResult[]> {
-  const items = targets.map(({ id, revision }) => ({ id, revision }));
+  const items = targets.map(({ id, revision, reviewed_at }) => ({ id, revision, reviewed_at }));
   return (await api.post<Schemas['BatchResponse']>('/reviews/batch', { items })).items;
 }
 

@@ -57,7 +57,20 @@ test('a failed rejection is retried with its reason after a restart', async () =
   expect(await department.getSubmission(submission.id)).toMatchObject({ review_comment: REASON });
 });
 
-test('the queue does not claim to be done while a decision is in flight', async () => {
+test('a retried decision does not override an approval that the head has withdrawn', async () => {
+  await rejectWithoutNetwork();
+  await department.approve(submission);
+  const reason = 'The ward has no such birth.';
+  await department.head.api.post(`/submissions/${submission.id}/revert`, { reason });
+  await restartAs(department.consultant);
+  await press('Details');
+  await press('Retry');
+  await press('Details');
+  await expectText(/This form has changed/);
+  expect(await department.getSubmission(submission.id)).toMatchObject({ status: 'pending' });
+});
+
+test('the queue shows the saving state while a decision is in flight', async () => {
   await rejectWithoutResponse();
   await expectText('Saving your decisions…');
   expect(screen.queryByText('Nothing to review')).toBeNull();

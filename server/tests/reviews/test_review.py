@@ -61,6 +61,23 @@ def test_head_reverts_an_approval_with_a_reason(department):
     assert (stored["status"], stored["history"][-1]["action"]) == ("pending", "reverted")
 
 
+def revert_approval(department, upload):
+    department.approve(upload)
+    return department.head.post(f"/submissions/{upload['id']}/revert", {"reason": "Wrong form."})
+
+
+def test_retried_approval_returns_409_after_a_revert(department):
+    upload = department.submit()
+    revert_approval(department, upload)
+    assert department.review(upload, "approve", reviewed_at=None).status_code == 409
+
+
+def test_reviewer_who_has_seen_the_revert_can_approve(department):
+    upload = department.submit()
+    reviewed_at = revert_approval(department, upload)["reviewed_at"]
+    assert department.review(upload, "approve", reviewed_at=reviewed_at).status_code == 200
+
+
 def test_pending_submission_cannot_be_reverted(department):
     path = f"/submissions/{department.submit()['id']}/revert"
     assert department.head.request("POST", path, {"reason": "Wrong form."}).status_code == 409

@@ -118,8 +118,8 @@ export class DecisionLog {
       );
     }
     return Promise.all(
-      submissions.map(({ id, revision }) =>
-        reviewSubmission(this.api, id, { decision: 'reject', revision, reason }).then(
+      submissions.map(({ id, revision, reviewed_at }) =>
+        reviewSubmission(this.api, id, { decision: 'reject', revision, reviewed_at, reason }).then(
           () => null,
           toApiError,
         ),

@@ -2,20 +2,28 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from pinard.schemas import MAX_BATCH_SIZE, Reason, RequestModel, ResponseModel, Revision
 
 
-class ReviewRequest(RequestModel):
-    decision: Literal["approve", "reject"]
+class ReviewedState(RequestModel):
+    """The submission as the reviewer saw it. If it has changed since, the review gets 409."""
+
     revision: Revision
+    reviewed_at: AwareDatetime | None = Field(
+        default=None,
+        description="Detects a reverted approval, which keeps its revision. Unchecked if omitted.",
+    )
+
+
+class ReviewRequest(ReviewedState):
+    decision: Literal["approve", "reject"]
     reason: Reason | None = None
 
 
-class ReviewTarget(RequestModel):
+class ReviewTarget(ReviewedState):
     id: UUID
-    revision: Revision
 
 
 class ReviewBatchRequest(RequestModel):

@@ -23,9 +23,12 @@ DECIDE_PENDING = text(
         reviewed_at = :now, updated_at = :now
     WHERE id IN (
         SELECT id FROM submissions
-        JOIN unnest(CAST(:ids AS uuid[]), CAST(:revisions AS integer[])) AS target (id, revision)
-            USING (id, revision)
+        JOIN unnest(
+            CAST(:ids AS uuid[]), CAST(:revisions AS integer[]),
+            CAST(:review_times AS timestamptz[]), CAST(:are_times_checked AS boolean[])
+        ) AS target (id, revision, review_time, is_time_checked) USING (id, revision)
         WHERE status = 'pending'
+            AND (NOT is_time_checked OR reviewed_at IS NOT DISTINCT FROM review_time)
         ORDER BY id
         FOR NO KEY UPDATE OF submissions
     )
@@ -48,6 +51,11 @@ def find_review_error(
             "revision_conflict",
             f"revision={target.revision} does not match stored revision={stored.revision}",
         )
+    if stored.status == "pending":
+        return ConflictError(
+            "revision_conflict",
+            f"reviewed_at={target.reviewed_at} does not match stored {stored.reviewed_at}",
+        )
     if (stored.history[-1].actor_id, stored.status, stored.review_comment) != expected:
         return ConflictError("already_reviewed", f"submission has status={stored.status}")
     return None
@@ -66,6 +74,8 @@ def decide_submissions(
         {
             "ids": submission_ids,
             "revisions": [target.revision for target in targets],
+            "review_times": [target.reviewed_at for target in targets],
+            "are_times_checked": ["reviewed_at" in target.model_fields_set for target in targets],
             "decision": decision,
             "reason": reason,
             "now": transaction.now,
@@ -89,7 +99,10 @@ def review_submission(
     if request.decision == "reject" and request.reason is None:
         raise InvalidInputError({"reason": "required"})
     decision: Decision = "approved" if request.decision == "approve" else "rejected"
-    target = ReviewTarget(id=submission_id, revision=request.revision)
+    target = ReviewTarget(
+        id=submission_id,
+        **request.model_dump(include={"revision", "reviewed_at"}, exclude_unset=True),
+    )
     return decide_submissions(transaction, [target], decision, request.reason)[0].get_submission()
 
 

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Submission } from '@/api/types';
 import { expectText, launchAppAs, press, typeInto } from '@tests/support/app';
 import { createDepartment, type Account, type Department } from '@tests/support/department';
+import { TestDevice } from '@tests/support/TestDevice';
 import { failWithNetworkError, type TestNetwork } from '@tests/support/TestNetwork';
 
 const REASON = 'The weight differs from the ward record.';
@@ -46,6 +47,21 @@ test('a reason that was typed but not sent survives a restart', async () => {
   await press(/Elif Kaya/);
   await press('Reject');
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(REASON);
+});
+
+test('a typed reason is deleted from the device after a week', async () => {
+  const device = await TestDevice.create();
+  device.clock.advance(8 * 24 * 60 * 60 * 1000);
+  screen.unmount();
+  await launchAppAs(department.consultant, device);
+  await waitFor(async () => expect(await readDeviceStorage()).not.toContain(REASON));
+});
+
+test('signing out warns of a failed decision', async () => {
+  await rejectWithoutNetwork();
+  await press('Profile');
+  await press('Sign out');
+  await expectText(/Not sent yet: 1 decision\./);
 });
 
 test('a failed rejection is retried with its reason after a restart', async () => {
@@ -118,6 +134,8 @@ test('a confirmed decision leaves nothing on the device', async () => {
 test('a discarded decision leaves nothing on the device', async () => {
   await rejectWithoutNetwork();
   await press('Details');
+  await press('Discard');
+  await expectText('Discard this decision?');
   await press('Discard');
   expect(await readDeviceStorage()).not.toContain(submission.id);
 });

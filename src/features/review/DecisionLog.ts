@@ -6,6 +6,7 @@ import { approveSubmissions, reviewSubmission } from '@/api/submissions';
 import type { SubmissionSummary } from '@/api/types';
 
 import { KeyedStorage } from './KeyedStorage';
+import type { ReasonDrafts } from './ReasonDrafts';
 
 /** What a decision keeps of its submission. It is stored on the device, so it has no answers. */
 export type DecisionTarget = Pick<
@@ -45,26 +46,22 @@ export function isDecided(decisions: DecisionById, submission: DecisionTarget): 
 
 /**
  * The latest decision on each submission. Screens treat it as made before the server answers, so it
- * stays on the device, as a typed reason does, until the server confirms it or the user discards it.
+ * stays on the device until the server confirms it or the user discards it.
  */
 export class DecisionLog {
   readonly decisions = createStore<DecisionById>(() => new Map());
-  readonly reasonDrafts = createStore<ReadonlyMap<string, string>>(() => new Map());
   private readonly decisionStorage: KeyedStorage<StoredDecision>;
-  private readonly reasonStorage: KeyedStorage<string>;
 
   constructor(
     private readonly api: Api,
     userId: string,
+    readonly reasonDrafts: ReasonDrafts,
   ) {
     this.decisionStorage = new KeyedStorage(`pinard.decision.${userId}.`);
-    this.reasonStorage = new KeyedStorage(`pinard.reasonDraft.${userId}.`);
   }
 
   /** Loads what an earlier start of the app left unconfirmed. Nothing is sent again by itself. */
   async restore(): Promise<void> {
-    const drafts = await this.reasonStorage.readEntries();
-    this.reasonDrafts.setState((current) => new Map([...drafts, ...current]), true);
     const failures = (await this.decisionStorage.readEntries()).map(
       ([id, { error, ...decision }]) =>
         [
@@ -76,38 +73,41 @@ export class DecisionLog {
   }
 
   /** Resolves to the outcome for each submission, and never rejects. */
-  async send(submissions: DecisionTarget[], rejectionReason: string | null): Promise<Decision[]> {
+  async sendDecisions(
+    submissions: DecisionTarget[],
+    rejectionReason: string | null,
+  ): Promise<Decision[]> {
     const decisions = submissions.map(({ id, revision, reviewed_at, student_name, title }) => ({
       submission: { id, revision, reviewed_at, student_name, title },
       rejectionReason,
       isSending: true,
       error: null,
     }));
-    this.record(decisions);
-    const errors = await this.request(submissions, rejectionReason).catch((error: unknown) =>
-      submissions.map(() => toApiError(error)),
+    this.recordDecisions(decisions);
+    const errors = await this.requestDecisions(submissions, rejectionReason).catch(
+      (error: unknown) => submissions.map(() => toApiError(error)),
     );
     const outcomes = decisions.map((decision, index) => ({
       ...decision,
       isSending: false,
       error: errors[index] ?? null,
     }));
-    this.record(outcomes);
+    this.recordDecisions(outcomes);
     return outcomes;
   }
 
-  saveReasonDraft(submissionId: string, reason: string): void {
-    this.reasonDrafts.setState((drafts) => new Map(drafts).set(submissionId, reason), true);
-    this.reasonStorage.writeEntry(submissionId, reason || null);
+  countUnconfirmed(): number {
+    const decisions = [...this.decisions.getState().values()];
+    return decisions.filter(({ isSending, error }) => isSending || error).length;
   }
 
   discardFailures(): void {
     const entries = [...this.decisions.getState()];
-    for (const [id, { error }] of entries) if (error) this.deleteStoredData(id);
+    for (const [, { submission, error }] of entries) if (error) this.deleteStoredData(submission);
     this.decisions.setState(new Map(entries.filter(([, { error }]) => !error)), true);
   }
 
-  private async request(
+  private async requestDecisions(
     submissions: DecisionTarget[],
     reason: string | null,
   ): Promise<(ApiError | null)[]> {
@@ -127,22 +127,22 @@ export class DecisionLog {
     );
   }
 
-  private record(decisions: Decision[]): void {
+  private recordDecisions(decisions: Decision[]): void {
     for (const { submission, rejectionReason, isSending, error } of decisions) {
       if (isSending || error) {
         const { code, status } = error ?? INTERRUPTION;
         const stored = { submission, rejectionReason, error: { code, status } };
         this.decisionStorage.writeEntry(submission.id, stored);
       } else {
-        this.deleteStoredData(submission.id);
+        this.deleteStoredData(submission);
       }
     }
     const entries = decisions.map((decision) => [decision.submission.id, decision] as const);
     this.decisions.setState((current) => new Map([...current, ...entries]), true);
   }
 
-  private deleteStoredData(submissionId: string): void {
-    this.decisionStorage.writeEntry(submissionId, null);
-    this.saveReasonDraft(submissionId, '');
+  private deleteStoredData(submission: DecisionTarget): void {
+    this.decisionStorage.writeEntry(submission.id, null);
+    this.reasonDrafts.saveReason(submission, '');
   }
 }

@@ -15,8 +15,11 @@ export class KeyedStorage<Value> {
   /** A null `value` deletes the entry. */
   writeEntry(id: string, value: Value | null): void {
     const key = this.keyPrefix + id;
-    void (value === null
-      ? AsyncStorage.removeItem(key)
-      : AsyncStorage.setItem(key, JSON.stringify(value)));
+    const write =
+      value === null
+        ? AsyncStorage.removeItem(key)
+        : AsyncStorage.setItem(key, JSON.stringify(value));
+    // An entry only backs up what the screen still shows, so a full device must not stop a review.
+    write.catch(() => undefined);
   }
 }

@@ -63,6 +63,10 @@ export const review = {
     title_other: '{{count}} decisions were not saved',
     details: 'Details',
     discard: 'Discard',
+    confirmDiscard_one: 'Discard this decision?',
+    confirmDiscard_other: 'Discard {{count}} decisions?',
+    confirmDiscardMessage:
+      'Your reasons are deleted too. Forms that nobody has decided stay in the queue.',
     approval: 'Your approval',
     rejection: 'Your rejection: “{{reason}}”',
   },

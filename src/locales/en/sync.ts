@@ -9,6 +9,8 @@ export const sync = {
     forms_other: '{{count}} forms',
     reports_one: '{{count}} problem report',
     reports_other: '{{count}} problem reports',
+    decisions_one: '{{count}} decision',
+    decisions_other: '{{count}} decisions',
     message:
       'Not sent yet: {{items}}. Unsent work stays on this device, and cannot reach your department until you sign in here again.',
   },

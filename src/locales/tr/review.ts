@@ -63,6 +63,10 @@ export const review = {
     title_other: '{{count}} karar kaydedilemedi',
     details: 'Ayrıntılar',
     discard: 'Kararları sil',
+    confirmDiscard_one: 'Bu karar silinsin mi?',
+    confirmDiscard_other: '{{count}} karar silinsin mi?',
+    confirmDiscardMessage:
+      'Yazdığınız gerekçeler de silinir. Değerlendirilmemiş formlar sırada kalır.',
     approval: 'Onayınız',
     rejection: 'Ret gerekçeniz: “{{reason}}”',
   },

@@ -9,6 +9,8 @@ export const sync = {
     forms_other: '{{count}} form',
     reports_one: '{{count}} sorun bildirimi',
     reports_other: '{{count}} sorun bildirimi',
+    decisions_one: '{{count}} karar',
+    decisions_other: '{{count}} karar',
     message:
       'Henüz gönderilmedi: {{items}}. Gönderilmeyen kayıtlar bu cihazda kalır; buradan yeniden giriş yapana kadar bölümünüze ulaşmaz.',
   },

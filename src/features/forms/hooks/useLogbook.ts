@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useStoreWhileFocused } from '@/features/sync/hooks/useStoreWhileFocused';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useStoreWhileFocused } from '@/hooks/useStoreWhileFocused';
 import { findForm, listForms, type StudentForm } from '@/offline/forms';
 import { listPlacements, type Placement } from '@/offline/placements';
 import type { Catalog } from '@/offline/types';

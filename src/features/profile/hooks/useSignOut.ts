@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { revokeToken } from '@/api/auth';
 import { useConfirmation } from '@/components/feedback/Confirmation';
+import { useDecisionLog } from '@/features/review/hooks/useDecisionLog';
 import { describeUnsentWork } from '@/features/sync/unsentWork';
 import { resetLocation } from '@/platform/resetLocation';
 import { useServices } from '@/providers/servicesContext';
@@ -14,10 +15,14 @@ export function useSignOut(): () => Promise<void> {
   const { sessionStore } = useServices();
   const { api } = useSession();
   const studentData = use(StudentDataContext);
+  const decisionLog = useDecisionLog();
   const requestConfirmation = useConfirmation();
 
   return async () => {
-    const unsentWork = studentData && describeUnsentWork(t, studentData.countUnsent());
+    const unsentWork = describeUnsentWork(t, {
+      ...studentData?.countUnsent(),
+      decisionCount: decisionLog.countUnconfirmed(),
+    });
     const isConfirmed = await requestConfirmation({
       title: t(unsentWork ? 'profile.confirmUnsent' : 'profile.confirm'),
       message: unsentWork ?? t('profile.confirmMessage'),

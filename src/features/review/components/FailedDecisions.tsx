@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
+import { useConfirmation } from '@/components/feedback/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { ButtonRow, Column } from '@/components/ui/Stack';
@@ -22,13 +23,14 @@ export function FailedDecisions(): ReactElement | null {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const { decisions, decide, discardFailures } = useDecisions();
+  const requestConfirmation = useConfirmation();
   const [isOpen, setIsOpen] = useState(false);
   const failures = [...decisions.values()].filter(({ error }) => error);
   const retriable = failures.filter(({ error }) => !error?.isRefusal).slice(0, MAX_SELECTION_SIZE);
   const [first] = failures;
   if (!first) return null;
 
-  function retry(): void {
+  function retryDecisions(): void {
     setIsOpen(false);
     for (const reason of new Set(retriable.map(({ rejectionReason }) => rejectionReason))) {
       const group = retriable.filter(({ rejectionReason }) => rejectionReason === reason);
@@ -37,6 +39,17 @@ export function FailedDecisions(): ReactElement | null {
         reason,
       );
     }
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    setIsOpen(false);
+    const isConfirmed = await requestConfirmation({
+      title: t('review.failures.confirmDiscard', { count: failures.length }),
+      message: t('review.failures.confirmDiscardMessage'),
+      confirmLabel: t('review.failures.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardFailures();
   }
 
   const title = t('review.failures.title', { count: failures.length });
@@ -55,12 +68,11 @@ export function FailedDecisions(): ReactElement | null {
             variant="dangerOutline"
             label={t('review.failures.discard')}
             shouldGrow
-            onPress={() => {
-              setIsOpen(false);
-              discardFailures();
-            }}
+            onPress={() => void confirmDiscard()}
           />
-          {retriable.length > 0 && <Button shouldGrow label={t('common.retry')} onPress={retry} />}
+          {retriable.length > 0 && (
+            <Button shouldGrow label={t('common.retry')} onPress={retryDecisions} />
+          )}
         </ButtonRow>
         {failures.map((failure) => (
           <Column key={failure.submission.id} gap="none">

@@ -6,6 +6,7 @@ import { getFirstName } from '@/domain/text';
 
 import type { DecisionTarget } from '../DecisionLog';
 import { useDecisionLog } from '../hooks/useDecisionLog';
+import { getDraftKey } from '../ReasonDrafts';
 import { ReasonSheet } from './ReasonSheet';
 
 const REASON_NAMES = ['missing', 'value', 'date', 'duplicate', 'unconfirmed'] as const;
@@ -19,8 +20,8 @@ interface RejectionSheetProps {
 /** Open while it is mounted. The typed reason is stored, so it survives Back and a restart. */
 export function RejectionSheet({ submission, ...handlers }: RejectionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const log = useDecisionLog();
-  const reason = useStore(log.reasonDrafts, (drafts) => drafts.get(submission.id) ?? '');
+  const { reasonDrafts } = useDecisionLog();
+  const reason = useStore(reasonDrafts.reasonByKey).get(getDraftKey(submission)) ?? '';
   return (
     <ReasonSheet
       {...handlers}
@@ -32,7 +33,7 @@ export function RejectionSheet({ submission, ...handlers }: RejectionSheetProps)
         sentence: t(`review.reasons.${name}.sentence`),
       }))}
       reason={reason}
-      onChangeReason={(text) => log.saveReasonDraft(submission.id, text)}
+      onChangeReason={(text) => reasonDrafts.saveReason(submission, text)}
     />
   );
 }

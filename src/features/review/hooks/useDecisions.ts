@@ -1,16 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { announceOutcome, useSnackbar } from '@/components/feedback/Snackbar';
+import { useStoreWhileFocused } from '@/hooks/useStoreWhileFocused';
 
 import { isDecided, type DecisionById, type DecisionTarget } from '../DecisionLog';
 import { useDecisionLog } from './useDecisionLog';
-
-function skipSubscription(): () => void {
-  return () => undefined;
-}
 
 interface Decisions {
   decisions: DecisionById;
@@ -24,11 +19,12 @@ export function useDecisions({ isSuccessShown = true } = {}): Decisions {
   const log = useDecisionLog();
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
-  // Rendering the hidden queue would delay the next form. It catches up when it is focused.
-  const subscribe = useIsFocused() ? log.decisions.subscribe : skipSubscription;
 
-  async function send(submissions: DecisionTarget[], reason: string | null): Promise<void> {
-    const outcomes = await log.send(submissions, reason);
+  async function sendDecisions(
+    submissions: DecisionTarget[],
+    reason: string | null,
+  ): Promise<void> {
+    const outcomes = await log.sendDecisions(submissions, reason);
     const failureCount = outcomes.filter(({ error }) => error).length;
     const count = outcomes.length - failureCount;
     const success = reason === null ? t('review.approved', { count }) : t('review.rejected');
@@ -43,10 +39,10 @@ export function useDecisions({ isSuccessShown = true } = {}): Decisions {
   }
 
   return {
-    decisions: useSyncExternalStore(subscribe, log.decisions.getState),
+    decisions: useStoreWhileFocused(log.decisions),
     decide(submissions, rejectionReason) {
       const undecided = submissions.filter((item) => !isDecided(log.decisions.getState(), item));
-      if (undecided.length > 0) void send(undecided, rejectionReason);
+      if (undecided.length > 0) void sendDecisions(undecided, rejectionReason);
       return undecided.length > 0;
     },
     discardFailures: () => log.discardFailures(),

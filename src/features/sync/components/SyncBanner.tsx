@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useStoreWhileFocused } from '@/hooks/useStoreWhileFocused';
 import { useStudentData } from '@/providers/studentDataContext';
 
-import { useStoreWhileFocused } from '../hooks/useStoreWhileFocused';
 import { formatUnsentCounts } from '../unsentWork';
 
 function countQueued(itemById: ReadonlyMap<string, { status: string }>): number {

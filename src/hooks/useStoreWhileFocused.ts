@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 /**
  * Returns the state of `store`. A change renders the caller only while its screen has focus, or
- * when it regains focus, so that a save in the editor renders none of the screens below it.
+ * when it regains focus, so that a save or a decision renders none of the screens below.
  */
 export function useStoreWhileFocused<State>(store: StoreApi<State>): State {
   const navigation = useNavigation();

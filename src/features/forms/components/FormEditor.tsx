@@ -1,6 +1,7 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { DateField } from '@/components/composite/DateField';
 import { Banner } from '@/components/feedback/Banner';
@@ -32,9 +33,12 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
   const { logbook, syncEngine } = useStudentData();
   const serverCopy = useStore(logbook.state, (state) => state.serverCopies.get(draft.id));
   const placement = usePlacement(draft.enrollmentId);
-  const fields = useMemo(
-    () => draft.template.fields.filter(({ key }) => !serverCopy?.redacted_keys.includes(key)),
-    [draft.template, serverCopy],
+  const fields = useStore(
+    logbook.state,
+    useShallow(({ serverCopies }) => {
+      const redactedKeys = serverCopies.get(draft.id)?.redacted_keys ?? [];
+      return draft.template.fields.filter(({ key }) => !redactedKeys.includes(key));
+    }),
   );
   const { control, subscribe, setError, validateAnswers } = useAnswerForm(fields, draft.values);
   const { writer, saveState } = useAutosave(draft);

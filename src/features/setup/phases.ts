@@ -14,3 +14,7 @@ export function getInternshipPhase(internship: Internship, today: string): Inter
 export function isInternshipOpen(internship: Internship, today: string): boolean {
   return ['running', 'upcoming'].includes(getInternshipPhase(internship, today));
 }
+
+export function acceptsStudents({ active, is_closed }: Internship): boolean {
+  return active && !is_closed;
+}

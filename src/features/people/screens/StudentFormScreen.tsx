@@ -12,7 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Card } from '@/components/ui/Card';
 import { describeInternship } from '@/features/setup/internshipText';
-import { isInternshipOpen } from '@/features/setup/phases';
+import { acceptsStudents, isInternshipOpen } from '@/features/setup/phases';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -97,10 +97,10 @@ export function StudentFormScreen({ route, navigation }: ScreenProps<'StudentFor
   return (
     <QueryScreen title={title} query={useDirectory()}>
       {({ people, internships }) =>
-        internships.some(({ active }) => active) ? (
+        internships.some(acceptsStudents) ? (
           <StudentForm
             student={people.find(({ id }) => id === userId)}
-            internships={internships.filter(({ active }) => active)}
+            internships={internships.filter(acceptsStudents)}
             internshipId={internshipId}
           />
         ) : (

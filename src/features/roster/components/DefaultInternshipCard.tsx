@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { SelectField } from '@/components/ui/SelectField';
 import { useSetupOverview } from '@/features/setup/hooks/useSetup';
 import { describeInternship } from '@/features/setup/internshipText';
+import { acceptsStudents } from '@/features/setup/phases';
 
 interface DefaultInternshipCardProps {
   code: string | null;
@@ -16,7 +17,7 @@ export function DefaultInternshipCard({
   onChange,
 }: DefaultInternshipCardProps): ReactElement {
   const { t } = useTranslation();
-  const internships = useSetupOverview().data?.internships.filter(({ active }) => active) ?? [];
+  const internships = useSetupOverview().data?.internships.filter(acceptsStudents) ?? [];
   return (
     <Card>
       <SelectField

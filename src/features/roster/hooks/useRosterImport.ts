@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { ApiError } from '@/api/ApiError';
 import { enrolFromFile } from '@/api/roster';
@@ -11,7 +10,12 @@ import type { Roster } from '../rosterRows';
 
 const MAX_FILE_MEGABYTES = 2;
 
-export interface RosterImport {
+interface RosterSource {
+  file: PickedDocument;
+  query: { default_internship_code: string | null };
+}
+
+interface RosterImport {
   fileName: string | undefined;
   /** The preview, and after the import its result. */
   roster: Roster | undefined;
@@ -28,38 +32,39 @@ export interface RosterImport {
 /** `defaultInternshipCode` applies to each row that has no internship code. */
 export function useRosterImport(defaultInternshipCode: string | null): RosterImport {
   const { api } = useSession();
-  const [file, setFile] = useState<PickedDocument>();
-  const query = { default_internship_code: defaultInternshipCode };
   const importing = useApiMutation(
-    (_, { part }: PickedDocument) => enrolFromFile(api, part, query),
+    (_, { file, query }: RosterSource) => enrolFromFile(api, file.part, query),
     { isErrorShownInline: true },
   );
   const preview = useMutation({
-    mutationFn: async ({ part, byteCount }: PickedDocument) => {
-      if (byteCount > MAX_FILE_MEGABYTES * 2 ** 20) {
+    mutationFn: async ({ file, query }: RosterSource) => {
+      if (file.byteCount > MAX_FILE_MEGABYTES * 2 ** 20) {
         throw new ApiError('too_large', 413, { max_megabytes: MAX_FILE_MEGABYTES });
       }
-      return enrolFromFile(api, part, { ...query, dry_run: true });
+      return enrolFromFile(api, file.part, { ...query, dry_run: true });
     },
   });
+  const previewFile = (file: PickedDocument): void =>
+    preview.mutate({ file, query: { default_internship_code: defaultInternshipCode } });
+  // The import sends what the preview sent, even if another internship has been selected since.
+  const source = preview.variables;
   const picking = useMutation({
     mutationFn: pickDocument,
     onSuccess: (picked) => {
       if (!picked) return;
-      setFile(picked);
       importing.reset();
-      preview.mutate(picked);
+      previewFile(picked);
     },
   });
   return {
-    fileName: file?.name,
+    fileName: source?.file.name,
     roster: importing.data ?? preview.data,
     isReading: preview.isPending,
     isImporting: importing.isPending,
     isImported: importing.isSuccess,
     error: picking.error ?? preview.error ?? importing.error,
     chooseFile: () => picking.mutate(),
-    retryPreview: file && preview.isError ? () => preview.mutate(file) : undefined,
-    confirmImport: () => file && importing.mutate(file),
+    retryPreview: source && preview.isError ? () => previewFile(source.file) : undefined,
+    confirmImport: () => source && importing.mutate(source),
   };
 }

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { joinDetails } from '@/domain/text';
 
 import type { PersonEnrollment } from './directory';
-import type { Workload } from './hooks/useWorkload';
+import type { AssignmentCounts } from './hooks/useAssignmentCounts';
 
 export function describeConsultant(t: TFunction, enrollment: PersonEnrollment): string {
   const { consultant_name: name, hasActiveConsultant } = enrollment;
@@ -11,7 +11,10 @@ export function describeConsultant(t: TFunction, enrollment: PersonEnrollment): 
   return hasActiveConsultant ? name : t('people.deactivatedConsultant', { name });
 }
 
-export function describeWorkload(t: TFunction, { studentCount, pendingCount }: Workload): string {
+export function describeAssignmentCounts(
+  t: TFunction,
+  { studentCount, pendingCount }: AssignmentCounts,
+): string {
   return joinDetails(
     studentCount > 0 && t('people.studentCount', { count: studentCount }),
     pendingCount > 0 && t('people.pendingCount', { count: pendingCount }),

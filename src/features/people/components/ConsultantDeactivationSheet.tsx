@@ -7,10 +7,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import { describeWorkload } from '../consultantText';
+import { describeAssignmentCounts } from '../consultantText';
 import type { Person } from '../directory';
 import { useConsultantDeactivation } from '../hooks/usePeopleMutations';
-import { useWorkload } from '../hooks/useWorkload';
+import { useAssignmentCounts } from '../hooks/useAssignmentCounts';
 import { ConsultantSelect } from './ConsultantSelect';
 
 interface ConsultantDeactivationSheetProps {
@@ -23,13 +23,13 @@ export function ConsultantDeactivationSheet(props: ConsultantDeactivationSheetPr
   const { consultant, onClose } = props;
   const { t } = useTranslation();
   const describeError = useErrorMessage();
-  const workload = useWorkload(consultant);
+  const counts = useAssignmentCounts(consultant);
   const deactivation = useConsultantDeactivation(consultant.id);
   const [successorId, setSuccessorId] = useState<string | null>(null);
   return (
     <Sheet
       title={t('people.deactivate.title', { name: consultant.full_name })}
-      subtitle={describeWorkload(t, workload)}
+      subtitle={describeAssignmentCounts(t, counts)}
       isOpen
       onClose={onClose}
     >

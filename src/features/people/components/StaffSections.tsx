@@ -11,10 +11,10 @@ import { IconTile } from '@/components/ui/Icon';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSession } from '@/providers/sessionContext';
 
-import { describeWorkload } from '../consultantText';
+import { describeAssignmentCounts } from '../consultantText';
 import { listActiveEnrollments, type Person } from '../directory';
 import { useDirectory } from '../hooks/useDirectory';
-import { useWorkload } from '../hooks/useWorkload';
+import { useAssignmentCounts } from '../hooks/useAssignmentCounts';
 import { ActivationButton } from './ActivationButton';
 import { ConsultantDeactivationSheet } from './ConsultantDeactivationSheet';
 import { PersonCard } from './PersonCard';
@@ -54,7 +54,7 @@ export function StaffSections({ consultant }: { consultant: Person }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedInUser = useSession().profile.id === consultant.id;
-  const workload = useWorkload(consultant);
+  const counts = useAssignmentCounts(consultant);
   const [openSheet, setOpenSheet] = useState<'transfer' | 'deactivation' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const transferAction = {
@@ -63,12 +63,12 @@ export function StaffSections({ consultant }: { consultant: Person }): ReactElem
   };
   return (
     <>
-      {!consultant.active && !workload.isEmpty && (
+      {!consultant.active && counts.studentCount + counts.pendingCount > 0 && (
         <Banner
           tone="warning"
           icon="warning"
           title={t('people.deactivate.remaining')}
-          message={describeWorkload(t, workload)}
+          message={describeAssignmentCounts(t, counts)}
           action={transferAction}
         />
       )}
@@ -77,8 +77,8 @@ export function StaffSections({ consultant }: { consultant: Person }): ReactElem
           leading={<IconTile name="file-tray-full" />}
           title={t('dashboard.reviewQueue')}
           subtitle={
-            workload.pendingCount > 0
-              ? t('people.pendingCount', { count: workload.pendingCount })
+            counts.pendingCount > 0
+              ? t('people.pendingCount', { count: counts.pendingCount })
               : null
           }
           onPress={() => navigation.navigate('ReviewQueue', { consultantId: consultant.id })}
@@ -86,13 +86,13 @@ export function StaffSections({ consultant }: { consultant: Person }): ReactElem
       </PersonCard>
       <SectionHeading
         title={t('people.filters.students')}
-        action={consultant.active && !workload.isEmpty ? transferAction : undefined}
+        action={consultant.active && !counts.isEmpty ? transferAction : undefined}
       />
       <AssignedStudentList consultant={consultant} />
       {!isSignedInUser && (
         <ActivationButton
           person={consultant}
-          onDeactivate={workload.isEmpty ? undefined : () => setOpenSheet('deactivation')}
+          onDeactivate={counts.isEmpty ? undefined : () => setOpenSheet('deactivation')}
         />
       )}
       {openSheet === 'transfer' && <TransferSheet consultant={consultant} onClose={closeSheet} />}

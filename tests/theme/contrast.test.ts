@@ -34,7 +34,11 @@ function computeContrast({ text, backgrounds }: ColorPair): number {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function combine(texts: string[], surfaces: readonly string[], ...overlays: string[]): ColorPair[] {
+function buildColorPairs(
+  texts: string[],
+  surfaces: readonly string[],
+  ...overlays: string[]
+): ColorPair[] {
   return texts.flatMap((text) =>
     surfaces.map((surface) => ({ text, backgrounds: [surface, ...overlays] })),
   );
@@ -46,14 +50,17 @@ function listTextPairs(palette: Palette): ColorPair[] {
   const tones = Object.values(palette.tones);
   const brandSurfaces = [...palette.headerGradient, ...palette.sidebarGradient];
   return [
-    ...combine([text, textSecondary, primary, danger], [page, card, input, pressed, dangerInput]),
-    ...combine([textSecondary], [track]),
-    ...combine([primary], [thumb, ...tones.map(({ fill }) => fill)]),
-    ...tones.flatMap((tone) => combine([tone.text], [tone.fill, page, card, pressed])),
-    ...combine([onBrand], [...palette.buttonGradient, ...palette.dangerGradient]),
-    ...combine([onBrand, onBrandSecondary], brandSurfaces),
-    ...combine([onBrand, onBrandSecondary], brandSurfaces, palette.onBrandFaint),
-    ...combine([onBrand], brandSurfaces, palette.onBrandFill),
+    ...buildColorPairs(
+      [text, textSecondary, primary, danger],
+      [page, card, input, pressed, dangerInput],
+    ),
+    ...buildColorPairs([textSecondary], [track]),
+    ...buildColorPairs([primary], [thumb, ...tones.map(({ fill }) => fill)]),
+    ...tones.flatMap((tone) => buildColorPairs([tone.text], [tone.fill, page, card, pressed])),
+    ...buildColorPairs([onBrand], [...palette.buttonGradient, ...palette.dangerGradient]),
+    ...buildColorPairs([onBrand, onBrandSecondary], brandSurfaces),
+    ...buildColorPairs([onBrand, onBrandSecondary], brandSurfaces, palette.onBrandFaint),
+    ...buildColorPairs([onBrand], brandSurfaces, palette.onBrandFill),
   ];
 }
 

@@ -1,4 +1,5 @@
 import type { Enrollment, Internship, Schemas } from '@/api/types';
+import { countStudents } from '@/domain/enrollments';
 import { matchesSearch } from '@/domain/text';
 
 export type User = Schemas['UserResponse'];
@@ -45,10 +46,6 @@ export function buildDirectory(
 
 export function listActiveEnrollments(person: Person): PersonEnrollment[] {
   return person.enrollments.filter(({ status }) => status === 'active');
-}
-
-export function countStudents(enrollments: Enrollment[]): number {
-  return new Set(enrollments.map(({ student_id }) => student_id)).size;
 }
 
 export function countActiveStudents(consultant: Person): number {

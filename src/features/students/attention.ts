@@ -14,7 +14,3 @@ export function compareUrgency(a: StudentProgress, b: StudentProgress): number {
     a.progress_percent - b.progress_percent
   );
 }
-
-export function countStudents(rows: StudentProgress[]): number {
-  return new Set(rows.map((row) => row.student_id)).size;
-}

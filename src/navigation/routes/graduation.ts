@@ -9,8 +9,8 @@ declare module '../types' {
   }
 }
 
-const importScreens = (): Promise<typeof import('@/features/graduation/screens')> =>
-  import('@/features/graduation/screens');
+const importScreens = (): Promise<typeof import('./managementScreens')> =>
+  import('./managementScreens');
 
 export const routes: RouteDefinition[] = [
   {

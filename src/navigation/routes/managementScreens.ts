@@ -2,6 +2,8 @@
 export { AuditLogScreen } from '@/features/audit/screens/AuditLogScreen';
 export { TemplateBuilderScreen } from '@/features/builder/screens/TemplateBuilderScreen';
 export { DepartmentOverviewScreen } from '@/features/dashboard/screens/DepartmentOverviewScreen';
+export { GraduationReportScreen } from '@/features/graduation/screens/GraduationReportScreen';
+export { RequirementsScreen } from '@/features/graduation/screens/RequirementsScreen';
 export { ProblemDetailScreen } from '@/features/help/screens/ProblemDetailScreen';
 export { ProblemInboxScreen } from '@/features/help/screens/ProblemInboxScreen';
 export { PeopleScreen } from '@/features/people/screens/PeopleScreen';
@@ -9,6 +11,7 @@ export { PersonFormScreen } from '@/features/people/screens/PersonFormScreen';
 export { PersonScreen } from '@/features/people/screens/PersonScreen';
 export { StaffFormScreen } from '@/features/people/screens/StaffFormScreen';
 export { StudentFormScreen } from '@/features/people/screens/StudentFormScreen';
+export { StarterPackScreen } from '@/features/presets/screens/StarterPackScreen';
 export { RosterImportScreen } from '@/features/roster/screens/RosterImportScreen';
 export { CourseFormScreen } from '@/features/setup/screens/CourseFormScreen';
 export { GoalFormScreen } from '@/features/setup/screens/GoalFormScreen';

@@ -19,10 +19,13 @@ export function useNewFormAction(): HeaderAction | undefined {
 }
 
 /** A draft opens in the editor, unless it conflicts with the server's copy. */
-export function useOpenForm(): (form: StudentForm) => void {
+export function useOpenForm({ shouldEditRejected = false } = {}): (form: StudentForm) => void {
   const navigation = useNavigation();
   return (form) => {
-    const isEditable = form.status === 'draft' && !form.hasConflict;
+    const isEditable =
+      form.status === 'rejected'
+        ? shouldEditRejected
+        : form.status === 'draft' && !form.hasConflict;
     navigation.navigate(isEditable ? 'FormEditor' : 'FormDetail', { formId: form.id });
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { SectionHeading } from '@/components/composite/SectionHeading';
 import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { isAnswered } from '@/domain/answers';
+import { useOpenForm } from '@/features/forms/hooks/useFormNavigation';
 import { isUndelivered, type StudentForm } from '@/offline/forms';
 
 const MAX_ROW_COUNT = 4;
@@ -14,7 +14,7 @@ const MAX_ROW_COUNT = 4;
 /** The rejected forms and drafts that wait for the student. Each opens in the editor if it can. */
 export function OpenWork({ forms }: { forms: StudentForm[] }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openForm = useOpenForm({ shouldEditRejected: true });
   if (forms.length === 0) return null;
 
   function describeForm(form: StudentForm): string {
@@ -41,11 +41,7 @@ export function OpenWork({ forms }: { forms: StudentForm[] }): ReactElement | nu
             }
             title={form.template.title}
             subtitle={describeForm(form)}
-            onPress={() =>
-              navigation.navigate(form.hasConflict ? 'FormDetail' : 'FormEditor', {
-                formId: form.id,
-              })
-            }
+            onPress={() => openForm(form)}
           />
         ))}
       </RowCard>

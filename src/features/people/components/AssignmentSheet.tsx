@@ -5,10 +5,11 @@ import { Banner } from '@/components/feedback/Banner';
 import { useSnackbar } from '@/components/feedback/Snackbar';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { countStudents } from '@/domain/enrollments';
 import { joinDetails } from '@/domain/text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import { countStudents, type PersonEnrollment } from '../directory';
+import type { PersonEnrollment } from '../directory';
 import { useConsultantAssignment } from '../hooks/usePeopleMutations';
 import { ConsultantSelect } from './ConsultantSelect';
 

@@ -1,24 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SubmissionSummary } from '@/api/types';
 import { ListRow } from '@/components/composite/ListRow';
 import { StatusPill } from '@/components/composite/StatusPill';
 import { IconTile } from '@/components/ui/Icon';
 import { joinDetails } from '@/domain/text';
-import { useFormatter } from '@/hooks/useFormatter';
+
+import { useSentTimeText } from '../hooks/useSentTimeText';
 
 interface SubmissionRowProps {
   submission: SubmissionSummary;
   hasStudentName?: boolean;
-}
-
-export function useSentTimeText(): (submission: SubmissionSummary) => string {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  return ({ submitted_at, is_late }) =>
-    joinDetails(formatter.formatTimestamp(submitted_at), is_late && t('review.filters.late'));
 }
 
 export function SubmissionRow({ submission, hasStudentName }: SubmissionRowProps): ReactElement {

@@ -6,7 +6,7 @@ import type { TableColumn } from '@/components/composite/TableRow';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-import { useSentTimeText } from '../components/SubmissionRow';
+import { useSentTimeText } from './useSentTimeText';
 
 export function useSubmissionColumns(): TableColumn<SubmissionSummary>[] {
   const { t } = useTranslation();

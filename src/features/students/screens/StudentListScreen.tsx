@@ -7,13 +7,14 @@ import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { countStudents } from '@/domain/enrollments';
 import { joinDetails, matchesSearch } from '@/domain/text';
 import { useReport } from '@/features/reports/hooks/useReports';
 import { useStudentExportAction } from '@/features/reports/hooks/useStudentExportAction';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSession } from '@/providers/sessionContext';
 
-import { compareUrgency, countStudents, needsAttention, type StudentProgress } from '../attention';
+import { compareUrgency, needsAttention, type StudentProgress } from '../attention';
 import { StudentRow } from '../components/StudentRow';
 import { useStudentColumns } from '../hooks/useStudentColumns';
 

@@ -58,6 +58,14 @@ test('renaming an option keeps its stored string', async () => {
   });
 });
 
+test('a field is added with the chosen type', async () => {
+  await openBuilder();
+  await press('Add a field');
+  await press(/^Yes or no/);
+  await typeInto('Label', 'Episiotomy');
+  expect((await saveVersion()).fields[4]).toMatchObject({ label: 'Episiotomy', type: 'checkbox' });
+});
+
 test('a field is moved up', async () => {
   await openBuilder();
   await press('Move Birth weight up');

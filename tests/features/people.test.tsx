@@ -14,6 +14,7 @@ import {
   type Department,
 } from '@tests/support/department';
 import { pickOption } from '@tests/support/formInputs';
+import { failWithNetworkError } from '@tests/support/TestNetwork';
 
 let department: Department;
 
@@ -132,6 +133,18 @@ describe('deactivating a consultant who has a pending form', () => {
   test('offers the move after her internship is closed', async () => {
     await department.head.api.post(`/internships/${department.internship.id}/close`, {});
     await startDeactivation();
+    expect(await screen.findByRole('button', { name: 'Deactivate without moving' })).toBeEnabled();
+  });
+
+  test('offers the move when the pending count fails to load', async () => {
+    await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+    const { network } = await launchAppAs(department.head);
+    network.interceptor = (request, forward) =>
+      request.url === '/reviews/summary' ? failWithNetworkError() : forward();
+    await openTab('People');
+    await press(/^Staff/, 'radio');
+    await openPerson(/Ayşe Arslan/);
+    await press('Deactivate');
     expect(await screen.findByRole('button', { name: 'Deactivate without moving' })).toBeEnabled();
   });
 });

@@ -70,3 +70,13 @@ test('Turkish text at 200% on a 360 dp screen is neither truncated nor fixed in 
     .filter(({ props }) => props.numberOfLines || props.allowFontScaling === false);
   expect(restrictedTexts).toEqual([]);
 });
+
+test('a tablet approves the form beside the queue', async () => {
+  Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
+  const department = await createDepartment();
+  const { id } = await department.submit();
+  await launchAppAs(department.consultant);
+  await press('Approve');
+  await expectText('Nothing to review');
+  expect(await department.getSubmission(id)).toMatchObject({ status: 'approved' });
+});

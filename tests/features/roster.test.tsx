@@ -3,7 +3,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { Page } from '@/api/types';
 import '@tests/support/preloadHeadScreens';
 import { expectText, launchAppAs, openTab, press } from '@tests/support/app';
-import { buildEmail, createDepartment, type Department } from '@tests/support/department';
+import {
+  buildEmail,
+  createDepartment,
+  createInternship,
+  type Department,
+} from '@tests/support/department';
 import { pickOption } from '@tests/support/formInputs';
 import { bytesByUri, enableNativeUploads } from '@tests/support/nativeUploads';
 
@@ -23,7 +28,9 @@ async function launchAppWithFile(lines: string[], mimeType = 'text/csv') {
   bytesByUri.set(uri, bytes);
   const asset = { uri, name: 'öğrenciler.csv', mimeType, size: bytes.length, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  enableNativeUploads((await launchAppAs(department.head)).network);
+  const { network } = await launchAppAs(department.head);
+  enableNativeUploads(network);
+  return network;
 }
 
 async function chooseRoster(lines: string[], mimeType?: string) {
@@ -61,6 +68,27 @@ test('a list without internship codes is enrolled in the internship that is open
   await press(/EBE-402/);
   await press(/Enrol from a file/);
   await press('Choose a file');
+  await press('Enrol 1 student');
+  await press('Done');
+  await expectText('2 students enrolled');
+});
+
+test('an internship chosen while the preview loads is not used for the import', async () => {
+  await createInternship(department.head, { code: 'EBE-403' });
+  const lines = ['email,full_name,student_number', `${buildEmail('ece')},Ece Tan,1`];
+  const network = await launchAppWithFile(lines);
+  await openTab('Setup');
+  await press(/EBE-402/);
+  await press(/Enrol from a file/);
+  const releasePreview = await new Promise<() => void>((resolve) => {
+    network.httpClient.interceptors.response.use(async (response) => {
+      if (response.config.params?.dry_run) await new Promise<void>(resolve);
+      return response;
+    });
+    void press('Choose a file');
+  });
+  await pickOption('Internship', 'EBE-403');
+  releasePreview();
   await press('Enrol 1 student');
   await press('Done');
   await expectText('2 students enrolled');

@@ -51,7 +51,7 @@ test('a reason that was typed but not sent survives a restart', async () => {
 
 test('a typed reason is deleted from the device after a week', async () => {
   const device = await TestDevice.create();
-  device.clock.advance(8 * 24 * 60 * 60 * 1000);
+  device.clock.offsetMs = 8 * 24 * 60 * 60 * 1000;
   screen.unmount();
   await launchAppAs(department.consultant, device);
   await waitFor(async () => expect(await readDeviceStorage()).not.toContain(REASON));

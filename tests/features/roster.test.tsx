@@ -74,7 +74,7 @@ test('a list without internship codes is enrolled in the internship that is open
 });
 
 test('an internship chosen while the preview loads is not used for the import', async () => {
-  await createInternship(department.head, { code: 'EBE-403' });
+  await createInternship(department.head, 'EBE-403');
   const lines = ['email,full_name,student_number', `${buildEmail('ece')},Ece Tan,1`];
   const network = await launchAppWithFile(lines);
   await openTab('Setup');

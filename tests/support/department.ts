@@ -119,7 +119,7 @@ export async function enrolStudent(
 
 export type StudentAccount = Awaited<ReturnType<typeof enrolStudent>>;
 
-export async function createInternship(head: Account) {
+export async function createInternship(head: Account, code = 'EBE-402') {
   const course = await head.api.post<Schemas['CourseResponse']>('/courses', {
     code: 'EBE-4',
     title: 'Labour and birth',
@@ -127,7 +127,7 @@ export async function createInternship(head: Account) {
   });
   const internship = await head.api.post<Internship>('/internships', {
     course_id: course.id,
-    code: 'EBE-402',
+    code,
     site_name: 'City Hospital',
     unit: 'Labour ward',
     start_date: getDate(-30),

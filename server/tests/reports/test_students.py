@@ -44,6 +44,19 @@ def test_student_is_inactive_after_14_days_without_a_form(department, clock, day
     assert department.consultant.list_items(PATH)[0]["inactive_day_count"] == expected
 
 
+def test_student_enrolled_today_in_a_running_internship_is_not_inactive(department):
+    department.enrol_student("Ece")
+    assert department.head.list_items(PATH)[0]["inactive_day_count"] is None
+
+
+def test_pending_submissions_of_another_enrollment_are_counted_separately(department):
+    department.submit()
+    internship = department.create_internship("EBE-403")
+    department.enrol_student("Elif", department.consultant, internship)
+    (row,) = department.consultant.list_items(PATH, internship_id=internship["id"])
+    assert (row["pending_count"], row["other_pending_count"]) == (0, 1)
+
+
 def test_list_prefers_the_running_enrollment(department):
     past = department.create_internship("PAST", "2026-10-01", "2026-12-01")
     department.enrol_student("Elif", department.consultant, past)

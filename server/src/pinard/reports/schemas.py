@@ -95,6 +95,7 @@ class StudentReportRow(ResponseModel):
     approved_count: int
     pending_count: int
     rejected_count: int
+    other_pending_count: int = Field(description="In her other enrollments that the user can see.")
     approved_count_by_goal_id: dict[str, int] = Field(description="Empty without `internship_id`.")
     last_submitted_on: date | None
     inactive_day_count: int | None = Field(description="Null unless the student is inactive.")

@@ -38,17 +38,23 @@ CURRENT_ENROLLMENTS = """
 
 # Integer division rounds down, as `summarizeGoals` in the app does.
 SELECT_STUDENTS = """
+    WITH backlog AS MATERIALIZED (
+        SELECT student_id, count(*) AS pending_count
+        FROM submissions WHERE status = 'pending' GROUP BY student_id
+    )
     SELECT e.id AS enrollment_id, e.status, e.student_id, u.full_name, u.student_number, u.email,
         e.internship_id, i.code AS internship_code, i.site_name, i.unit, i.start_date, i.end_date,
         (SELECT full_name FROM users WHERE id = e.consultant_id) AS consultant_name,
         goals.*, forms.*, last_submitted_on,
+        coalesce(backlog.pending_count - forms.pending_count, 0) AS other_pending_count,
         CASE WHEN e.status = 'active' AND get_today() <= i.end_date
-                AND get_today() - greatest(last_submitted_on, i.start_date) >= :inactive_day_count
-            THEN get_today() - greatest(last_submitted_on, i.start_date)
+                AND get_today() - last_active_on >= :inactive_day_count
+            THEN get_today() - last_active_on
         END AS inactive_day_count
     FROM ({enrollments}) AS e
     JOIN users AS u ON u.id = e.student_id
-    JOIN internships AS i ON i.id = e.internship_id,
+    JOIN internships AS i ON i.id = e.internship_id
+    LEFT JOIN backlog ON backlog.student_id = e.student_id,
     LATERAL (
         SELECT count(*) AS goal_count,
             count(*) FILTER (WHERE is_met) AS met_goal_count,
@@ -70,7 +76,12 @@ SELECT_STUDENTS = """
     LATERAL (
         SELECT (max(submitted_at) AT TIME ZONE :timezone)::date AS last_submitted_on
         FROM submissions WHERE enrollment_id = e.id
-    ) AS latest
+    ) AS latest,
+    LATERAL (
+        SELECT greatest(
+            last_submitted_on, i.start_date, (e.created_at AT TIME ZONE :timezone)::date
+        )
+    ) AS activity (last_active_on)
     ORDER BY u.full_name COLLATE "{language}-x-icu", u.id, i.start_date DESC, i.code
 """
 

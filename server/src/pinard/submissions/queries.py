@@ -100,6 +100,7 @@ def get_submission_detail(transaction: Transaction, submission_id: UUID) -> Subm
     context = transaction.session.execute(
         SELECT_SUMMARIES.add_columns(
             TemplateVersion.fields,
+            Internship.code.label("internship_code"),
             Internship.site_name,
             Internship.unit,
             previous_values.label("previous_values"),

@@ -84,6 +84,7 @@ class SubmissionSummary(SubmissionBase):
 
 
 class SubmissionDetail(SubmissionResponse, SubmissionSummary):
+    internship_code: str
     site_name: str
     unit: str
     fields: list[FieldDefinition]

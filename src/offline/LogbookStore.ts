@@ -41,10 +41,11 @@ export class LogbookStore {
     );
   }
 
+  /** Lists in the order of submission, which the review queue then keeps. */
   listQueued(): LocalSubmission[] {
-    return [...this.state.getState().localCopies.values()].filter(
-      ({ status }) => status === 'queued',
-    );
+    return [...this.state.getState().localCopies.values()]
+      .filter(({ status }) => status === 'queued')
+      .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
   }
 
   saveDraft(draft: LocalSubmission): Promise<void> {

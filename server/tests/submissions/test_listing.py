@@ -21,3 +21,10 @@ def test_consultant_lists_only_assigned_students(department):
 
 def test_malformed_cursor_returns_422(department):
     assert department.head.request("GET", "/submissions?cursor=x").status_code == 422
+
+
+def test_batch_keeps_its_order_in_the_queue(department):
+    uploads = [department.build_upload() for _ in range(10)]
+    department.student.post("/submissions/batch", {"items": uploads})
+    items = department.consultant.list_items("/submissions", status="pending")
+    assert [item["id"] for item in items] == [upload["id"] for upload in uploads]

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -39,7 +40,7 @@ INSERT_SUBMISSIONS = text(
     INSERT INTO submissions (id, department_id, student_id, enrollment_id, template_id,
         template_version, revision, "values", started_on, is_late, submitted_at, updated_at)
     SELECT id, get_department_id(), get_user_id(), enrollment_id, template_id,
-        template_version, revision, "values", started_on, is_late, :now, :now
+        template_version, revision, "values", started_on, is_late, submitted_at, :now
     FROM jsonb_populate_recordset(NULL::submissions, CAST(:rows AS jsonb))
     ON CONFLICT (id) DO NOTHING
     RETURNING id
@@ -50,7 +51,7 @@ UPDATE_SUBMISSIONS = text(
     UPDATE submissions
     SET revision = upload.revision, "values" = upload."values", is_late = upload.is_late,
         status = 'pending', reviewer_id = NULL, review_comment = NULL, reviewed_at = NULL,
-        submitted_at = :now, updated_at = :now
+        submitted_at = upload.submitted_at, updated_at = :now
     FROM jsonb_populate_recordset(NULL::submissions, CAST(:rows AS jsonb)) AS upload
     WHERE submissions.id = upload.id
     RETURNING submissions.id
@@ -147,7 +148,8 @@ def upload_submissions(
             if submission_ids.index(upload.id) != index:
                 raise InvalidInputError({"id": "duplicate"})
             if row := build_row(transaction, upload, stored_by_id.get(upload.id), targets):
-                rows.append(row)
+                # Distinct times keep the order of the batch in the review queue.
+                rows.append(row | {"submitted_at": transaction.now + timedelta(microseconds=index)})
         except ApiError as error:
             errors[index] = error
     write_rows(transaction, [row for row in rows if row["id"] not in stored_by_id], are_new=True)

@@ -36,6 +36,24 @@ def test_only_approved_forms_are_listed(department, clock):
     assert text.count("Birth record") == 1
 
 
+def test_forms_of_one_day_are_in_order_of_care_time(department, clock):
+    time_field = {"key": "time", "label": "Time", "type": "time", "show_in_list": True}
+    department.update_template(fields=[*BIRTH_FIELDS, time_field])
+    for time in ("23:50", "22:40"):
+        values = BIRTH_VALUES | {"time": time}
+        department.approve(department.submit(template_version=2, values=values))
+        clock.advance(minutes=1)
+    text = read_logbook_text(department)
+    assert text.index("22:40") < text.index("23:50")
+
+
+def test_later_consultant_who_approved_nothing_is_not_printed(department):
+    department.approve(department.submit())
+    body = {"consultant_id": department.other_consultant.id}
+    department.head.patch(f"/enrollments/{department.student.enrollment_id}", body)
+    assert "Berna" not in read_logbook_text(department)
+
+
 def test_head_and_student_get_the_same_text(department):
     department.approve(department.submit())
     assert read_logbook_pages(department, department.head) == read_logbook_pages(department)

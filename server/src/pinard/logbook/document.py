@@ -133,7 +133,9 @@ class LogbookDocument:
         rows = [
             [
                 *(item.code, item.course_title, join_details(item.site_name, item.unit)),
-                *(self.format_period(item), item.consultant_name or "–", len(item.forms)),
+                self.format_period(item),
+                ", ".join(item.list_consultant_names()) or "–",
+                len(item.forms),
             ]
             for item in self.record.internships
         ]

@@ -27,6 +27,8 @@ from pinard.users.roles import require_role
 @dataclass(frozen=True)
 class ApprovedForm:
     care_date: date
+    # `HH:MM`, or empty without an answer to a time field.
+    care_time: str
     template: TemplateResponse
     values: dict[str, Any]
     requirement_ids: set[UUID | None]
@@ -45,6 +47,11 @@ class InternshipRecord:
     status: str
     consultant_name: str | None
     forms: list[ApprovedForm]
+
+    def list_consultant_names(self) -> list[str]:
+        """Prefer those who approved the forms, since a later transfer changes `consultant_name`."""
+        reviewer_names = list(dict.fromkeys(form.reviewer_name for form in self.forms))
+        return reviewer_names or ([self.consultant_name] if self.consultant_name else [])
 
 
 @dataclass(frozen=True)
@@ -66,10 +73,15 @@ def get_care_date(template: TemplateResponse, submission: Row[*tuple[Any, ...]])
     return date.fromisoformat(answer) if answer else submission.started_on
 
 
+def get_care_time(template: TemplateResponse, submission: Row[*tuple[Any, ...]]) -> str:
+    keys = (field.key for field in template.fields if field.type == "time")
+    return str(submission.answers.get(next(keys, None), ""))
+
+
 def load_approved_forms(
     transaction: Transaction, student_id: UUID, time_zone: ZoneInfo
 ) -> dict[UUID, list[ApprovedForm]]:
-    """Return the forms of each enrollment in order of care date."""
+    """Return the forms of each enrollment in order of care date and time."""
     submissions = transaction.session.execute(
         select(
             Submission.enrollment_id,
@@ -96,6 +108,7 @@ def load_approved_forms(
         template = template_by_key[submission.template_id, submission.template_version]
         form = ApprovedForm(
             care_date=get_care_date(template, submission),
+            care_time=get_care_time(template, submission),
             template=template,
             values=submission.answers,
             requirement_ids={requirement_id_by_goal[goal_id] for goal_id in submission.goal_ids},
@@ -103,7 +116,10 @@ def load_approved_forms(
             approval_date=submission.reviewed_at.astimezone(time_zone).date(),
         )
         forms.setdefault(submission.enrollment_id, []).append(form)
-    return {key: sorted(items, key=lambda form: form.care_date) for key, items in forms.items()}
+    return {
+        key: sorted(items, key=lambda form: (form.care_date, form.care_time))
+        for key, items in forms.items()
+    }
 
 
 def load_internships(

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Route } from '@playwright/test';
 
 import { expectText, press } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -32,6 +32,21 @@ test('a snackbar lies above the tabs', async ({ department, openApp }) => {
   await press(page, 'Approve');
   const snackbar = await getEdges(page.getByRole('status').filter({ hasText: 'Form approved' }));
   expect(snackbar.bottom).toBeLessThan((await getEdges(page.getByRole('tablist'))).top);
+});
+
+test('an error that arrives while a sheet is open shows above it', async ({
+  department,
+  openApp,
+}) => {
+  await department.submit();
+  await department.submit();
+  const page = await openApp(department.consultant);
+  const heldRoute = new Promise<Route>((resolve) => void page.route('**/reviews/batch', resolve));
+  await press(page, /Elif Kaya/);
+  await press(page, 'Approve and next');
+  await press(page, 'Reject');
+  await (await heldRoute).abort();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport({ ratio: 1 });
 });
 
 test("the queue's chips have the whole width of a small phone", async ({ department, openApp }) => {

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playHaptic } from '@/platform/haptics';
 import { KeyboardFooter } from '@/platform/keyboard';
@@ -11,10 +12,12 @@ import { Banner } from './Banner';
 
 type Outcome = 'success' | 'error';
 type ShowSnackbar = (text: string, outcome?: Outcome) => void;
+type Message = { text: string; outcome: Outcome };
 
 const DURATION_MS_BY_OUTCOME = { success: 3_000, error: 7_000 };
 
 const SnackbarContext = createContext<ShowSnackbar>(() => undefined);
+const SnackbarMessageContext = createContext<Message | null>(null);
 /** Receives the distance from the top of the window to the lowest point that a snackbar may cover. */
 const SnackbarBoundaryContext = createContext<(boundaryY: number) => void>(() => undefined);
 
@@ -52,11 +55,38 @@ export function SnackbarArea(props: PropsWithChildren<{ bottomClearance: number 
   );
 }
 
+function Snackbar({ text, outcome }: Message): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.snackbar}>
+      <Banner
+        tone={outcome === 'success' ? 'success' : 'danger'}
+        icon={outcome === 'success' ? 'checkmark-circle' : 'alert-circle'}
+        title={text}
+      />
+    </View>
+  );
+}
+
+/** Shows an error that arrives while a `Modal` covers the provider's snackbar. */
+export function ModalErrorSnackbar(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const message = use(SnackbarMessageContext);
+  const [messageAtMount] = useState(message);
+  if (message === messageAtMount || message?.outcome !== 'error') return null;
+  return (
+    <View style={[styles.modalOverlay, { top: insets.top + spacing.lg }]}>
+      <Snackbar {...message} />
+    </View>
+  );
+}
+
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const [boundaryY, setBoundaryY] = useState<number | null>(null);
-  const [message, setMessage] = useState<{ text: string; outcome: Outcome } | null>(null);
+  const [message, setMessage] = useState<Message | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>((text, outcome = 'success') => {
     announceOutcome(text, outcome);
     setMessage({ text, outcome });
@@ -70,19 +100,15 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <SnackbarBoundaryContext value={setBoundaryY}>{children}</SnackbarBoundaryContext>
+      <SnackbarMessageContext value={message}>
+        <SnackbarBoundaryContext value={setBoundaryY}>{children}</SnackbarBoundaryContext>
+      </SnackbarMessageContext>
       {message && (
         <View
           style={[styles.overlay, isWide && styles.wideOverlay, { height: boundaryY ?? '100%' }]}
         >
           <KeyboardFooter>
-            <View style={styles.snackbar}>
-              <Banner
-                tone={message.outcome === 'success' ? 'success' : 'danger'}
-                icon={message.outcome === 'success' ? 'checkmark-circle' : 'alert-circle'}
-                title={message.text}
-              />
-            </View>
+            <Snackbar {...message} />
           </KeyboardFooter>
         </View>
       )}
@@ -103,5 +129,6 @@ const useStyles = defineStyles((palette) => ({
   },
   // Beside the sidebar, and so clear of the decision buttons of a review pane.
   wideOverlay: { left: sizes.sidebar + spacing.md + spacing.lg, maxWidth: '30%' },
+  modalOverlay: { position: 'absolute', width: '90%', maxWidth: 480, pointerEvents: 'none' },
   snackbar: { borderRadius: radii.input, boxShadow: `0 6px 24px ${palette.floatingShadow}` },
 }));

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalErrorSnackbar } from '@/components/feedback/Snackbar';
 import { defineStyles, radii, spacing } from '@/theme';
 
 interface DialogProps extends PropsWithChildren {
@@ -33,6 +34,7 @@ export function Dialog(props: DialogProps): ReactElement {
           </ScrollView>
           {isBottom && <View style={{ height: insets.bottom }} />}
         </View>
+        <ModalErrorSnackbar />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,4 +1,6 @@
-import type { Page, SubmissionSummary } from '@/api/types';
+import type { Page as BrowserPage } from '@playwright/test';
+
+import type { Page, Snapshot, SubmissionSummary } from '@/api/types';
 import { buildEmail, type Account } from '@tests/support/department';
 
 import { press, typeInto } from '../support/actions';
@@ -25,6 +27,47 @@ async function queueCorrection({ page, text }: SceneContext) {
   await page.getByText(text.sync.savedOnDevice, { exact: true }).waitFor();
 }
 
+function refuseRequests(page: BrowserPage, url: string, status: number, code: string) {
+  const json = { code, message: '', details: { max_megabytes: 5 } };
+  const headers = { 'X-Server-Time': new Date().toISOString() };
+  return page.route(url, (route) =>
+    route.request().method() === 'GET'
+      ? route.fallback()
+      : route.fulfill({ status, json, headers }),
+  );
+}
+
+async function expireSessionWithQueuedForm({ page, text }: SceneContext) {
+  await refuseRequests(page, '**/submissions/*', 401, 'unauthorized');
+  await press(page, text.editor.resubmit);
+  await page.getByText(text.signIn.sessionEnded).waitFor();
+}
+
+/** Edits a rejected form, then downloads a snapshot in which another device has resubmitted it. */
+async function createConflictDraft({ page, text, account }: SceneContext) {
+  const formId = await findSubmissionId(account, 'rejected');
+  await typeInto(page, 'Birth weight', '3250');
+  await press(page, text.editor.save);
+  await page.route('**/sync', async (route) => {
+    const response = await route.fetch({ headers: { Authorization: `Bearer ${account.token}` } });
+    const json: Snapshot = await response.json();
+    json.submissions.find(({ id }) => id === formId)!.status = 'pending';
+    await route.fulfill({ response, json });
+  });
+  await page.getByText(text.editor.saved, { exact: true }).waitFor();
+  await page.goto(`/app/forms/${formId}`);
+  await page.getByText(text.forms.notice.conflict).waitFor();
+}
+
+async function sendRefusedReport({ page, text }: SceneContext) {
+  await refuseRequests(page, '**/problem-reports', 413, 'too_large');
+  await press(page, text.help.report);
+  await page.getByRole('radio', { name: text.help.categories.app_error }).click();
+  await typeInto(page, text.help.form.text, 'The form froze.');
+  await press(page, text.help.form.send);
+  await page.getByText(text.help.status.draft).waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'sign-in', role: null, path: '' },
   {
@@ -46,6 +89,12 @@ export const scenes: Scene[] = [
       await press(page, text.signIn.sendCode);
       await page.getByText(text.validation.email).waitFor();
     },
+  },
+  {
+    name: 'sign-in-expired',
+    role: 'student',
+    path: getCorrectionPath,
+    prepare: expireSessionWithQueuedForm,
   },
   { name: 'home', role: 'student', path: 'home', hasStates: true },
   { name: 'forms', role: 'student', path: 'forms', hasStates: true },
@@ -71,6 +120,7 @@ export const scenes: Scene[] = [
     role: 'student',
     path: async (account) => `forms/${await findSubmissionId(account, 'approved')}`,
   },
+  { name: 'form-conflict', role: 'student', path: getCorrectionPath, prepare: createConflictDraft },
   { name: 'form-missing', role: 'student', path: 'forms/unknown' },
   {
     name: 'form-delete',
@@ -83,6 +133,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'goals', role: 'student', path: 'goals', hasStates: true },
+  { name: 'help-refused', role: 'student', path: 'help', prepare: sendRefusedReport },
   { name: 'profile', role: 'student', path: 'profile' },
   {
     name: 'sign-out',

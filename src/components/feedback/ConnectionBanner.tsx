@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useSession } from '@/providers/sessionContext';
-import { spacing } from '@/theme';
+import { spacing, useIsWideLayout } from '@/theme';
 
 import { Banner } from './Banner';
 
@@ -12,9 +12,10 @@ import { Banner } from './Banner';
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { profile } = useSession();
+  const isWide = useIsWideLayout();
   if (useIsConnected() || profile.role === 'student') return null;
   return (
-    <View style={styles.container}>
+    <View style={isWide ? styles.wide : styles.phone}>
       <Banner
         tone="neutral"
         icon="cloud-offline-outline"
@@ -26,5 +27,6 @@ export function ConnectionBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  phone: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  wide: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

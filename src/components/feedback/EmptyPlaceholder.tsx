@@ -57,6 +57,6 @@ const useStyles = defineStyles((palette) => ({
     borderRadius: radii.pill,
     backgroundColor: palette.halo,
   },
-  message: { maxWidth: 340 },
+  message: { maxWidth: 440 },
   action: { minWidth: 160, marginTop: spacing.md },
 }));

@@ -40,3 +40,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
 });
+
+/** The mark of a row that is a checkbox. The row holds the role and the state. */
+export function CheckboxIcon({ isChecked }: { isChecked: boolean }): ReactElement {
+  return <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={26} color="primary" />;
+}

@@ -22,7 +22,8 @@ export const forms = {
   },
   noTemplates: {
     title: 'No forms to fill in',
-    message: 'Your department has not added forms to this internship yet.',
+    message:
+      'Your department has not added forms to this internship yet. You can tell them from the Help tab.',
   },
   missing: {
     title: 'This form is not in your logbook',

@@ -15,6 +15,6 @@ export const goals = {
   metCount_other: '{{metCount}} of {{count}} goals met',
   empty: {
     title: 'No goals yet',
-    message: 'Your department sets the goals of each internship.',
+    message: 'Your department sets the goals of each internship. They will appear here.',
   },
 };

@@ -22,7 +22,7 @@ export const forms = {
   },
   noTemplates: {
     title: 'Doldurulacak form yok',
-    message: 'Bölümünüz bu staja henüz form eklemedi.',
+    message: 'Bölümünüz bu staja henüz form eklemedi. Yardım sekmesinden bildirebilirsiniz.',
   },
   missing: {
     title: 'Bu form defterinizde yok',

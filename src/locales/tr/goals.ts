@@ -15,6 +15,6 @@ export const goals = {
   metCount_other: '{{metCount}}/{{count}} hedef tamamlandı',
   empty: {
     title: 'Henüz hedef yok',
-    message: 'Her stajın hedeflerini bölümünüz belirler.',
+    message: 'Her stajın hedeflerini bölümünüz belirler. Eklendiklerinde burada görünür.',
   },
 };

@@ -43,7 +43,7 @@ export function AuditLogScreen({ route, navigation }: ScreenProps<'AuditLog'>): 
           <ChipBar>
             <Chip
               role="button"
-              icon="filter"
+              icon="funnel-outline"
               label={joinDetails(t('audit.filter.title'), filterCount > 0 && String(filterCount))}
               isSelected={filterCount > 0}
               onPress={() => setIsFilterOpen(true)}

@@ -127,5 +127,5 @@ export function FieldEditor(props: FieldEditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  editor: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  editor: { padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
 
 interface CountProps {
@@ -20,10 +21,14 @@ interface CountProgressRowProps extends CountProps, PropsWithChildren {
 }
 
 export function CountOfTarget({ count, targetCount }: CountProps): ReactElement {
+  const formatter = useFormatter();
   return (
     <Text variant="strong" style={styles.count}>
-      {count}
-      <Text variant="caption" color="textSecondary">{` / ${targetCount}`}</Text>
+      {formatter.formatNumber(count)}
+      <Text
+        variant="caption"
+        color="textSecondary"
+      >{` / ${formatter.formatNumber(targetCount)}`}</Text>
     </Text>
   );
 }

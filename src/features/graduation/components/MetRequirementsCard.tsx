@@ -34,8 +34,8 @@ export function MetRequirementsCard({ report }: { report: GraduationReport }): R
       <View style={styles.grid}>
         {shownRows.map(({ id, title, count }) => (
           <Column key={id} gap="xs" style={isWide ? styles.wideCell : styles.cell}>
-            <Row justify="space-between">
-              <Text variant="caption">{title}</Text>
+            <Row justify="space-between" align="flex-end">
+              <Text>{title}</Text>
               <CountOfTarget count={count} targetCount={targetCount} />
             </Row>
             <ProgressBar count={count} targetCount={targetCount} />

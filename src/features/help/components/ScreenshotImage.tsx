@@ -27,5 +27,11 @@ export function ScreenshotImage({ uri, maxHeight }: ScreenshotImageProps): React
 }
 
 const useStyles = defineStyles((palette) => ({
-  image: { width: '100%', borderRadius: radii.input, backgroundColor: palette.input },
+  image: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    borderRadius: radii.input,
+    backgroundColor: palette.input,
+  },
 }));

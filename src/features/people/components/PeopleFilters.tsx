@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
+import { Column } from '@/components/ui/Stack';
 
 import { filterPeople, PEOPLE_FILTERS, type Directory, type PeopleQuery } from '../directory';
 
@@ -20,7 +21,7 @@ export function PeopleFilters(props: PeopleFiltersProps): ReactElement {
     ({ id, active }) => active || id === query.internshipId,
   );
   return (
-    <>
+    <Column gap="xs">
       <SearchField label={t('people.search')} value={query.search ?? ''} onChange={onSearch} />
       <ChipBar>
         {PEOPLE_FILTERS.map((filter) => {
@@ -49,6 +50,6 @@ export function PeopleFilters(props: PeopleFiltersProps): ReactElement {
           )}
         </ChipBar>
       )}
-    </>
+    </Column>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/composite/ListRow';
 import { RecordList } from '@/components/composite/RecordList';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { CheckboxIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 
@@ -56,9 +56,6 @@ export function PeopleList(props: PeopleListProps): ReactElement {
   const { t } = useTranslation();
   const getDetail = (person: Person): string =>
     person.student_number ?? t(`common.roles.${person.role}`);
-  const renderCheckbox = (isChecked: boolean): ReactElement => (
-    <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={24} color="primary" />
-  );
   const table = {
     onPressRow: onPress,
     columns: [
@@ -89,12 +86,18 @@ export function PeopleList(props: PeopleListProps): ReactElement {
       table={selectedIds ? undefined : table}
       renderRow={(person) => (
         <ListRow
-          leading={<Avatar name={person.full_name} />}
+          leading={
+            selectedIds ? (
+              <CheckboxIcon isChecked={selectedIds.has(person.id)} />
+            ) : (
+              <Avatar name={person.full_name} />
+            )
+          }
           title={person.full_name}
           subtitle={getDetail(person)}
           footnote={<AssignmentText person={person} />}
           isChecked={selectedIds?.has(person.id)}
-          trailing={selectedIds ? renderCheckbox(selectedIds.has(person.id)) : undefined}
+          trailing={selectedIds ? null : undefined}
           onPress={() => onPress(person)}
         />
       )}

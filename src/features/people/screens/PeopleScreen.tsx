@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/Stack';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps, TabParamList } from '@/navigation/types';
+import { useIsWideLayout } from '@/theme';
 
 import { AddPeopleSheet } from '../components/AddPeopleSheet';
 import { AssignmentSheet } from '../components/AssignmentSheet';
@@ -33,6 +34,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
   const { filter = 'students', internshipId } = route.params ?? {};
   const { t } = useTranslation();
   const tabNavigation = useNavigation<NavigationProp<TabParamList, 'People'>>();
+  const isWide = useIsWideLayout();
   const formatter = useFormatter();
   const directory = useDirectory();
   const [search, setSearch] = useState('');
@@ -82,7 +84,7 @@ export function PeopleScreen({ route, navigation }: ScreenProps<'People'>): Reac
       <Button variant="outline" label={t('people.assign.selectAll')} onPress={selectAll} />
       <Button
         label={t('people.assign.selected', { count: selected.length })}
-        shouldGrow
+        shouldGrow={!isWide}
         isDisabled={selected.length === 0}
         onPress={() => setOpenSheet('assign')}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/composite/ListRow';
-import { Icon, IconTile } from '@/components/ui/Icon';
+import { CheckboxIcon, IconTile } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { joinDetails } from '@/domain/text';
 
@@ -32,13 +32,7 @@ export function PresetFormRow({ form, isSelected, onToggle }: PresetFormRowProps
     <ListRow
       {...content}
       isChecked={isSelected}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={isSelected ? 'primary' : 'textSecondary'}
-        />
-      }
+      trailing={<CheckboxIcon isChecked={isSelected} />}
       onPress={onToggle}
     />
   );

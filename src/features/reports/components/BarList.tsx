@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { CountOfTarget } from '@/features/goals/components/CountProgressRow';
 import { spacing } from '@/theme';
 
 /** How many bars a department chart shows above its complete table. */
@@ -12,7 +13,8 @@ export const MAX_BAR_COUNT = 5;
 interface Bar extends ComponentProps<typeof ProgressBar> {
   id: string;
   label: string;
-  valueText: string;
+  /** Defaults to `count` out of `targetCount`. */
+  valueText?: string;
   footnote?: string;
 }
 
@@ -33,9 +35,13 @@ export function BarList({ caption, bars, columnCount = 1 }: BarListProps): React
           <Column key={id} gap="xs" style={[styles.bar, { width }]}>
             <Row justify="space-between" align="flex-end">
               <Text>{label}</Text>
-              <Text variant="strong" style={styles.value}>
-                {valueText}
-              </Text>
+              {valueText ? (
+                <Text variant="strong" style={styles.value}>
+                  {valueText}
+                </Text>
+              ) : (
+                <CountOfTarget {...barProps} />
+              )}
             </Row>
             <ProgressBar {...barProps} />
             {footnote && (

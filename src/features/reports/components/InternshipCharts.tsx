@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CountTile, CountTileRow } from '@/components/composite/CountTile';
 import { joinDetails } from '@/domain/text';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/theme';
 
 import { useFigureText } from '../hooks/useFigureText';
@@ -25,7 +24,6 @@ export function InternshipCharts({
 }: InternshipChartsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFigureText();
-  const formatter = useFormatter();
   const isWide = useIsWideLayout();
   const totals = useReport('internships', { internship_id: internshipId }).query.data?.[0];
   const weeks = useReport('weekly-submissions', { internship_id: internshipId });
@@ -69,9 +67,6 @@ export function InternshipCharts({
               pendingCount: goal.pending_count,
               targetCount: goal.target_count * goal.student_count,
               isMet: goal.student_count > 0 && goal.met_student_count === goal.student_count,
-              valueText: [goal.approved_count, goal.target_count * goal.student_count]
-                .map((count) => formatter.formatNumber(count))
-                .join(' / '),
               footnote: joinDetails(
                 t('reports.metBy', {
                   metCount: goal.met_student_count,

@@ -7,7 +7,7 @@ import type { TableColumn } from '@/components/composite/TableRow';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { CountOfTarget } from '@/features/goals/components/CountProgressRow';
 import { StudentRow } from '@/features/students/components/StudentRow';
 import { useStudentColumns } from '@/features/students/hooks/useStudentColumns';
 
@@ -28,7 +28,7 @@ function buildGoalColumn(goal: ReportRow<'goals'>): TableColumn<Student> {
       const count = student.approved_count_by_goal_id[goal.id] ?? 0;
       return (
         <Column shouldFill gap="xs">
-          <Text variant="label">{`${count} / ${goal.target_count}`}</Text>
+          <CountOfTarget count={count} targetCount={goal.target_count} />
           <ProgressBar count={count} targetCount={goal.target_count} />
         </Column>
       );

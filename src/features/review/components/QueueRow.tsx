@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SubmissionSummary } from '@/api/types';
 import { ListRow } from '@/components/composite/ListRow';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { CheckboxIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 
@@ -32,7 +32,7 @@ export function QueueRow({ submission, ...rowProps }: QueueRowProps): ReactEleme
         isChecked === undefined ? (
           <Avatar name={submission.student_name} />
         ) : (
-          <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={26} color="primary" />
+          <CheckboxIcon isChecked={isChecked} />
         )
       }
       title={submission.student_name}

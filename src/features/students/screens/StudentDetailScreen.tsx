@@ -48,6 +48,13 @@ export function StudentDetailScreen({
         goals={goals.data ?? []}
       />
     ));
+  const earlierEnrollments = query.data?.slice(currentCount) ?? [];
+  const earlierInternships = earlierEnrollments.length > 0 && (
+    <>
+      <SectionHeading title={t('students.earlierInternships')} />
+      {renderEnrollments(earlierEnrollments)}
+    </>
+  );
   const formsAction: HeaderAction = {
     icon: 'documents-outline',
     label: t('review.allForms'),
@@ -75,11 +82,14 @@ export function StudentDetailScreen({
               <FailedDecisions />
               <ColumnPair
                 first={
-                  goals.data ? (
-                    renderEnrollments(enrollments.slice(0, currentCount))
-                  ) : (
-                    <QueryPlaceholder query={goals} />
-                  )
+                  <>
+                    {goals.data ? (
+                      renderEnrollments(enrollments.slice(0, currentCount))
+                    ) : (
+                      <QueryPlaceholder query={goals} />
+                    )}
+                    {isWide && earlierInternships}
+                  </>
                 }
                 second={
                   <>
@@ -92,10 +102,7 @@ export function StudentDetailScreen({
                   </>
                 }
               />
-              {enrollments.length > currentCount && (
-                <SectionHeading title={t('students.earlierInternships')} />
-              )}
-              {renderEnrollments(enrollments.slice(currentCount))}
+              {!isWide && earlierInternships}
             </ScrollBody>
           ) : (
             <MissingRecord />

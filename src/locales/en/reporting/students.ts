@@ -24,7 +24,7 @@ export const students = {
   empty: {
     consultant: {
       title: 'No students assigned',
-      message: 'Your head of department assigns students to you.',
+      message: 'Ask your head of department to assign students to you.',
     },
     head: { title: 'No students enrolled', message: 'Enrol students in People.' },
   },

@@ -24,7 +24,7 @@ export const students = {
   empty: {
     consultant: {
       title: 'Atanmış öğrenci yok',
-      message: 'Öğrencilerinizi bölüm başkanınız atar.',
+      message: 'Bölüm başkanınızdan size öğrenci atamasını isteyin.',
     },
     head: { title: 'Kayıtlı öğrenci yok', message: 'Öğrencileri Kişiler bölümünden kaydedin.' },
   },

@@ -144,6 +144,7 @@ test('a class rolls over to the next term with its consultant', async ({ departm
   await head.getByRole('dialog').getByRole('button', { name: 'Close internship' }).click();
   await expectText(head, 'Ended');
   await press(head, 'Copy to new dates');
+  await typeInto(head, 'Term', 'Autumn');
   await fillInternship(head, 'EBE-502');
   await press(head, 'Save');
   await press(head, /Enrol from another internship/);

@@ -97,6 +97,12 @@ test('the head adds a starter form with an adjusted target', async () => {
   expect(items.map(({ title }) => title)).toEqual(['Births', 'At-risk women', 'Postnatal women']);
 });
 
+test('Select all selects every starter form', async () => {
+  await openStarterPack();
+  await press('Select all');
+  await expectText('Add 7 forms');
+});
+
 test('a starter target out of range is named and blocks the addition', async () => {
   await openStarterPack();
   await typeInto('Postnatal women', '501');

@@ -87,6 +87,16 @@ test('the student of a deactivated consultant is listed as having none', async (
   await expectText('EBE-402 · Ayşe Arslan (deactivated)');
 });
 
+test('a new consultant is listed when her form closes', async () => {
+  await openPeople();
+  await press('Add people');
+  await press(/^Add a member of staff/);
+  await typeInto('Full name', 'Meryem Çelik');
+  await typeInto('E-mail', buildEmail('meryem'));
+  await press('Save');
+  await expectText('Meryem Çelik');
+});
+
 test('all students of a consultant move to another', async () => {
   const successor = await createConsultant(department.head, 'Meryem Çelik');
   await openPeople();

@@ -64,7 +64,7 @@ describe('in a department with an internship', () => {
     await press('Close internship');
     await expectText('Today becomes the last day of this internship.');
     await press('Close internship');
-    await expectText('0 students enrolled');
+    await expectText('1 student has completed it');
     const { items } = await department.head.api.get<Page<unknown>>('/enrollments');
     expect(items).toMatchObject([{ status: 'completed' }]);
   });
@@ -92,6 +92,13 @@ describe('in a department with an internship', () => {
     await screen.findByLabelText('Internship code');
     await pickOption('Course', '');
     expect(await screen.findByLabelText('Course title')).toHaveDisplayValue(items[0]!.title);
+  });
+
+  test('the copy of a closed internship asks for its term', async () => {
+    await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+    await openInternship(department);
+    await press('Copy to new dates');
+    expect(await screen.findByLabelText('Term')).toHaveDisplayValue('');
   });
 
   test('a closed internship counts its completed students', async () => {

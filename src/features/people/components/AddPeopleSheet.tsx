@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { ListRow } from '@/components/composite/ListRow';
 import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
+import type { TabParamList } from '@/navigation/types';
 
 const CHOICES = [
   { name: 'file', icon: 'document-attach', routeName: 'RosterImport' },
@@ -16,6 +17,7 @@ const CHOICES = [
 export function AddPeopleSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const tabNavigation = useNavigation<NavigationProp<TabParamList, 'People'>>();
   return (
     <Sheet title={t('people.add.title')} isOpen onClose={onClose}>
       <RowCard>
@@ -27,6 +29,9 @@ export function AddPeopleSheet({ onClose }: { onClose: () => void }): ReactEleme
             subtitle={t(`people.add.hints.${name}`)}
             onPress={() => {
               onClose();
+              // The list that the form returns to then shows the new person.
+              if (name === 'staff')
+                tabNavigation.setParams({ filter: 'staff', internshipId: undefined });
               navigation.navigate(routeName);
             }}
           />

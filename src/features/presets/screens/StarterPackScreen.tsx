@@ -38,6 +38,13 @@ export function StarterPackScreen({ route, navigation }: ScreenProps<'StarterPac
   const invalidGoals = newGoals.filter(({ text }) => !isCount(text, MAX_GOAL_TARGET));
   const targetError = t('validation.integerRange', { min: 1, max: MAX_GOAL_TARGET });
 
+  const addableKeys =
+    query.data?.forms.filter((form) => !form.is_added).map(({ key }) => key) ?? [];
+  const selectAllAction = {
+    label: t('starterPack.selectAll'),
+    onPress: () => setIsSelectedByKey(Object.fromEntries(addableKeys.map((key) => [key, true]))),
+  };
+
   function addForms(): void {
     const body = {
       internship_id: internshipId,
@@ -85,6 +92,10 @@ export function StarterPackScreen({ route, navigation }: ScreenProps<'StarterPac
                 onChange={setLanguage}
               />
             </FieldFrame>
+            <SectionHeading
+              title={t('starterPack.forms')}
+              action={forms.length < addableKeys.length ? selectAllAction : undefined}
+            />
             <RowCard>
               {preset.forms.map((form) => (
                 <PresetFormRow

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { EnrollmentCopySheet } from '@/features/people/components/EnrollmentCopySheet';
 
 import type { InternshipSetup } from '../hooks/useSetup';
+import { acceptsStudents } from '../phases';
 
 export function StudentSection({ setup }: { setup: InternshipSetup }): ReactElement {
   const { internship, activeEnrollmentCount, completedEnrollmentCount } = setup;
@@ -16,6 +17,11 @@ export function StudentSection({ setup }: { setup: InternshipSetup }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isCopying, setIsCopying] = useState(false);
+  const canEnrol = acceptsStudents(internship);
+  const activeText = t('setup.activeStudents', { count: activeEnrollmentCount });
+  const completedText = t('setup.completedStudents', { count: completedEnrollmentCount });
+  const hasCompleted = completedEnrollmentCount > 0;
+  const hasOnlyCompleted = hasCompleted && activeEnrollmentCount === 0;
   const addAction = {
     label: t('people.add.student'),
     onPress: () => navigation.navigate('StudentForm', { internshipId }),
@@ -25,27 +31,23 @@ export function StudentSection({ setup }: { setup: InternshipSetup }): ReactElem
     <>
       <SectionHeading
         title={t('people.filters.students')}
-        action={internship.active ? addAction : undefined}
+        action={canEnrol ? addAction : undefined}
       />
       <RowCard>
         <ListRow
           leading={<IconTile name="people" />}
-          title={t('setup.activeStudents', { count: activeEnrollmentCount })}
-          subtitle={
-            completedEnrollmentCount > 0
-              ? t('setup.completedStudents', { count: completedEnrollmentCount })
-              : null
-          }
+          title={hasOnlyCompleted ? completedText : activeText}
+          subtitle={hasCompleted && !hasOnlyCompleted ? completedText : null}
           onPress={() => navigation.dispatch(StackActions.popTo('Tabs', peopleRoute))}
         />
-        {internship.active && (
+        {canEnrol && (
           <ListRow
             leading={<IconTile name="document-attach" />}
             title={t('people.add.file')}
             onPress={() => navigation.navigate('RosterImport', { internshipCode: internship.code })}
           />
         )}
-        {internship.active && setup.hasOtherInternships && (
+        {canEnrol && setup.hasOtherInternships && (
           <ListRow
             leading={<IconTile name="arrow-redo" />}
             title={t('people.copy.title')}

@@ -16,6 +16,7 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Card } from '@/components/ui/Card';
 import { joinDetails } from '@/domain/text';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
 import { CourseFields } from '../components/CourseFields';
@@ -26,6 +27,7 @@ import {
   type InternshipFormMode,
 } from '../hooks/useSetup';
 import { describeInternship } from '../internshipText';
+import { isInternshipOpen } from '../phases';
 import { buildInternshipSchema, EMPTY_COURSE, type InternshipValues } from '../schemas';
 import type { Course } from '../types';
 
@@ -37,11 +39,15 @@ interface InternshipFormProps {
   onSaved: (internship: Internship) => void;
 }
 
-function buildDefaultValues({ mode, internship, courses }: InternshipFormProps): InternshipValues {
+function buildDefaultValues(props: InternshipFormProps, today: string): InternshipValues {
+  const { mode, internship, courses } = props;
+  // A course belongs to one term, so the copy of an ended internship starts a new course.
+  const isNewTerm = mode === 'copy' && internship && !isInternshipOpen(internship, today);
   const edited = mode === 'edit' ? internship : undefined;
   const course = courses.find(({ id }) => id === internship?.course_id);
+  const courseId = internship?.course_id ?? (courses.length === 1 ? courses[0]?.id : null);
   return {
-    course_id: internship?.course_id ?? (courses.length === 1 ? courses[0]?.id : null) ?? '',
+    course_id: isNewTerm ? '' : (courseId ?? ''),
     // A new term usually repeats the course of the copied internship.
     course: course ? { code: course.code, title: course.title, term: '' } : EMPTY_COURSE,
     site_name: internship?.site_name ?? '',
@@ -57,12 +63,13 @@ function buildDefaultValues({ mode, internship, courses }: InternshipFormProps):
 function InternshipForm(props: InternshipFormProps): ReactElement {
   const { mode, internship, courses, onSaved } = props;
   const { t } = useTranslation();
+  const today = useFormatter().getToday();
   const courseSaving = useCourseSave();
   const saving = useInternshipSave(mode, internship?.id);
   const form = useForm<InternshipValues>({
     resolver: (values, ...rest) =>
       zodResolver(buildInternshipSchema(t, !values.course_id))(values, ...rest),
-    defaultValues: buildDefaultValues(props),
+    defaultValues: buildDefaultValues(props, today),
   });
   const { control } = form;
   const courseId = useWatch({ control, name: 'course_id' });

@@ -10,6 +10,8 @@ export const starterPack = {
   goalCount_one: '{{count}} goal',
   goalCount_other: '{{count}} goals',
   added: 'Added',
+  forms: 'Forms',
+  selectAll: 'Select all',
   targets: 'Targets for this internship',
   degreeTarget: 'of {{target}} in the degree',
   includesRequirements: 'The graduation requirements are added too. Check their counts in Setup.',

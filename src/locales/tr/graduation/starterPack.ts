@@ -10,6 +10,8 @@ export const starterPack = {
   goalCount_one: '{{count}} hedef',
   goalCount_other: '{{count}} hedef',
   added: 'Eklendi',
+  forms: 'Formlar',
+  selectAll: 'Tümünü seç',
   targets: 'Bu stajın hedefleri',
   degreeTarget: 'mezuniyet için {{target}}',
   includesRequirements: 'Mezuniyet koşulları da eklenir. Sayılarını sonradan kontrol edin.',

@@ -87,6 +87,12 @@ test('the student of a deactivated consultant is listed as having none', async (
   await expectText('EBE-402 · Ayşe Arslan (deactivated)');
 });
 
+test('a student without a running internship is listed with her latest one', async () => {
+  await department.head.api.post(`/internships/${department.internship.id}/close`, {});
+  await openPeople();
+  await expectText('EBE-402 · Completed');
+});
+
 test('a new consultant is listed when her form closes', async () => {
   await openPeople();
   await press('Add people');

@@ -31,10 +31,14 @@ function AssignmentText({ person }: { person: Person }): ReactElement {
   const lines = enrollments.map((enrollment) =>
     joinDetails(enrollment.internship?.code, describeConsultant(t, enrollment)),
   );
+  const [latest] = person.enrollments;
+  const inactiveText = latest
+    ? joinDetails(latest.internship?.code, t(`people.enrollmentStatus.${latest.status}`))
+    : t('people.noActiveEnrollment');
   return (
     <Text variant="caption" color="textSecondary" tone={isUnassigned ? 'warning' : undefined}>
       {isStudent
-        ? lines.join('\n') || t('people.noActiveEnrollment')
+        ? lines.join('\n') || inactiveText
         : t('people.studentCount', { count: countActiveStudents(person) })}
     </Text>
   );

@@ -15,9 +15,19 @@ export function matchesSearch(search: string, ...texts: (string | null | undefin
     .every((word) => foldedText.includes(word));
 }
 
+/** Matches folded words. An abbreviation that is also a name, such as `Aras`, needs its period. */
+const TITLE_PATTERN =
+  /^((prof|doc|dr)\.?|(ogr|gor|ars|aras|uzm|op|yrd|hems|assoc|asst)\.|ogretim|arastirma|uyesi|gorevlisi|ebe)$/;
+
+function removeTitles(name: string): string[] {
+  const words = name.match(/[^\s.]+\.?/g) ?? [];
+  const nameIndex = words.findIndex((word) => !TITLE_PATTERN.test(foldText(word)));
+  return words.slice(Math.max(0, nameIndex));
+}
+
 function splitName(fullName: string): string[] {
   // A registry may write `Kaya, Nur`.
-  return fullName.split(',').reverse().join(' ').trim().split(/\s+/);
+  return fullName.split(',').reverse().flatMap(removeTitles);
 }
 
 export function getFirstName(fullName: string): string {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page, SubmissionSummary } from '@/api/types';
 import type { Account } from '@tests/support/department';
 
@@ -93,6 +95,11 @@ export const scenes: Scene[] = [
       await approveWithoutNetwork(context);
       await press(context.page, context.text.review.failures.details);
     },
+  },
+  {
+    name: 'review-reassigned',
+    role: 'consultant',
+    path: `submissions/${randomUUID()}?source=queue`,
   },
   { name: 'review-all-forms', role: 'head', path: 'submissions', hasStates: true },
   {

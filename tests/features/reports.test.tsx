@@ -7,6 +7,7 @@ import {
   createConsultant,
   createDepartment,
   enrolStudent,
+  getDate,
   type Department,
 } from '@tests/support/department';
 
@@ -94,6 +95,25 @@ test('student, consultant and head see the same counts', async () => {
   await press(/2 students · 3 approved · 1 pending/);
   await expectText('3 / 40');
   await expectText('15%');
+});
+
+test("a student's row counts the pending forms of her previous internship", async () => {
+  const { head, consultant, student, course } = department;
+  await head.api.post('/internships', {
+    course_id: course.id,
+    code: 'EBE-403',
+    site_name: 'City Hospital',
+    unit: 'Labour ward',
+    start_date: getDate(),
+    end_date: getDate(60),
+  });
+  const { email, full_name, student_number } = student.profile;
+  const row = { email, full_name, student_number, internship_code: 'EBE-403' };
+  await head.api.post('/enrol', { rows: [{ ...row, consultant_email: consultant.profile.email }] });
+  await head.api.patch(`/internships/${department.internship.id}`, { active: false });
+  await launchAppAs(consultant);
+  await openTab('Students');
+  await expectText('1 pending in another internship');
 });
 
 test('an inactive student is listed before one who is behind schedule', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { AccessibilityInfo } from 'react-native';
 
 import type { Submission } from '@/api/types';
+import { SubmissionReviewScreen } from '@/features/review/screens/SubmissionReviewScreen';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import { createDepartment, enrolStudent, type Department } from '@tests/support/department';
 import { TestDevice } from '@tests/support/TestDevice';
@@ -139,6 +140,59 @@ test('a failed rejection is reported, and a retry keeps its reason', async () =>
   expect(await department.getSubmission(id)).toMatchObject({
     review_comment: 'Please check the date.',
   });
+});
+
+test('the banner and the snackbar count the same failures, and one tap retries them', async () => {
+  await submitForms(2);
+  const { clock, network } = await launchAppAs(department.consultant);
+  network.interceptor = (request, forward) =>
+    request.method === 'post' ? failWithNetworkError() : forward();
+  await openOldestForm();
+  await press('Approve and next');
+  await expectText('1 decision was not saved');
+  await expectText('501 g');
+  clock.offsetMs += READING_TIME_MS;
+  await press('Approve and next');
+  await waitFor(() => expect(screen.getAllByText('2 decisions were not saved')).toHaveLength(2));
+  network.interceptor = null;
+  await press('Retry');
+  await expectStatuses(['approved', 'approved']);
+});
+
+test('the route follows the open form, without closing its rejection sheet', async () => {
+  const [, second] = await submitForms(2);
+  const { clock } = await launchAppAs(department.consultant);
+  await openOldestForm();
+  await press('Approve and next');
+  await expectText('501 g');
+  await press('Reject');
+  act(() => clock.advance(READING_TIME_MS));
+  const { route } = screen.UNSAFE_getByType(SubmissionReviewScreen).props;
+  expect(route.params.submissionId).toBe(second?.id);
+  expect(screen.getByLabelText('Reason')).toBeOnTheScreen();
+});
+
+test('the open form of a reassigned student offers no decision', async () => {
+  await submitForms(1);
+  const { network } = await launchAppAs(department.consultant);
+  await openOldestForm();
+  await expectText('500 g');
+  const { head, student } = department;
+  await head.api.patch(`/enrollments/${student.enrollmentId}`, { consultant_id: null });
+  act(() => network.sendHint());
+  await expectText('The student may have been reassigned to another consultant.');
+  expect(screen.queryByRole('button', { name: /^(Approve|Reject)/ })).toBeNull();
+  await press('Done');
+  await expectText('Nothing to review');
+});
+
+test("a form and its student's page name the internship's code", async () => {
+  await submitForms(1);
+  await launchAppAs(department.consultant);
+  await openOldestForm();
+  await press(/EBE-402 · City Hospital · Labour ward/);
+  await expectText('Recent forms');
+  await expectText('EBE-402 · City Hospital · Labour ward');
 });
 
 test('a revision that arrives while the form is open must be acknowledged', async () => {

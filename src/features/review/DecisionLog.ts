@@ -44,6 +44,10 @@ export function isDecided(decisions: DecisionById, submission: DecisionTarget): 
   );
 }
 
+export function listFailures(decisions: DecisionById): Decision[] {
+  return [...decisions.values()].filter(({ error }) => error);
+}
+
 /**
  * The latest decision on each submission. Screens treat it as made before the server answers, so it
  * stays on the device until the server confirms it or the user discards it.

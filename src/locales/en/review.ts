@@ -21,6 +21,7 @@ export const review = {
   resubmittedMark: 'Resubmitted',
   youWrote: 'You wrote: “{{comment}}”',
   otherWrote: '{{name}} wrote: “{{comment}}”',
+  reassigned: 'The student may have been reassigned to another consultant.',
   columns: { sent: 'Sent', status: 'Status' },
   decidedBy: {
     approved: '{{name}} has approved this form',

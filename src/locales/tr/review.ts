@@ -21,6 +21,7 @@ export const review = {
   resubmittedMark: 'Yeniden gönderildi',
   youWrote: 'Gerekçeniz: “{{comment}}”',
   otherWrote: '{{name}}: “{{comment}}”',
+  reassigned: 'Öğrenci başka bir danışmana devredilmiş olabilir.',
   columns: { sent: 'Gönderim zamanı', status: 'Durum' },
   decidedBy: {
     approved: '{{name}} bu formu onayladı',

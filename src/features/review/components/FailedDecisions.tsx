@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/text';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
-import type { Decision } from '../DecisionLog';
+import { listFailures, type Decision } from '../DecisionLog';
 import { useDecisions } from '../hooks/useDecisions';
 import { MAX_SELECTION_SIZE } from '../queue';
 
@@ -25,7 +25,7 @@ export function FailedDecisions(): ReactElement | null {
   const { decisions, decide, discardFailures } = useDecisions();
   const requestConfirmation = useConfirmation();
   const [isOpen, setIsOpen] = useState(false);
-  const failures = [...decisions.values()].filter(({ error }) => error);
+  const failures = listFailures(decisions);
   const retriable = failures.filter(({ error }) => !error?.isRefusal).slice(0, MAX_SELECTION_SIZE);
   const [first] = failures;
   if (!first) return null;
@@ -62,6 +62,14 @@ export function FailedDecisions(): ReactElement | null {
         message={failures.length === 1 ? describeSubmission(first) : null}
         action={{ label: t('review.failures.details'), onPress: () => setIsOpen(true) }}
       />
+      {retriable.length > 0 && (
+        <Button
+          variant="outline"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={retryDecisions}
+        />
+      )}
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ButtonRow>
           <Button

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +12,7 @@ import { useQueueCursor, type ReviewQueue } from '../hooks/useReviewQueue';
 import { useSubmissionDetail } from '../hooks/useSubmissions';
 import { QueueActions } from './QueueActions';
 import { SubmissionBody } from './SubmissionBody';
+import { SubmissionBoundary } from './SubmissionBoundary';
 
 interface ReviewPaneProps {
   submissionId: string;
@@ -34,7 +34,7 @@ export function ReviewPane({
   const cursor = useQueueCursor(queue, current, onOpen);
   useKeyboardShortcuts({ j: cursor.openNext, k: cursor.openPrevious });
   return (
-    <QueryBoundary query={query}>
+    <SubmissionBoundary query={query} cursor={cursor}>
       {(submission) => (
         <>
           <SubmissionBody hasTitle submission={submission} onRefresh={query.refetch} />
@@ -52,7 +52,7 @@ export function ReviewPane({
           )}
         </>
       )}
-    </QueryBoundary>
+    </SubmissionBoundary>
   );
 }
 

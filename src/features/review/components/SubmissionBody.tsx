@@ -42,7 +42,7 @@ export function SubmissionBody(props: SubmissionBodyProps): ReactElement {
         <ListRow
           leading={<Avatar name={submission.student_name} />}
           title={joinDetails(submission.student_name, hasTitle && submission.title)}
-          subtitle={joinDetails(submission.site_name, submission.unit)}
+          subtitle={joinDetails(submission.internship_code, submission.site_name, submission.unit)}
           trailing={<StatusPill status={submission.status} />}
           onPress={() => navigation.navigate('StudentDetail', { studentId: submission.student_id })}
         />

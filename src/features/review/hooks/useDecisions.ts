@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { announceOutcome, useSnackbar } from '@/components/feedback/Snackbar';
 import { useStoreWhileFocused } from '@/hooks/useStoreWhileFocused';
 
-import { isDecided, type DecisionById, type DecisionTarget } from '../DecisionLog';
+import { isDecided, listFailures, type DecisionById, type DecisionTarget } from '../DecisionLog';
 import { useDecisionLog } from './useDecisionLog';
 
 interface Decisions {
@@ -25,11 +25,13 @@ export function useDecisions({ isSuccessShown = true } = {}): Decisions {
     reason: string | null,
   ): Promise<void> {
     const outcomes = await log.sendDecisions(submissions, reason);
-    const failureCount = outcomes.filter(({ error }) => error).length;
-    const count = outcomes.length - failureCount;
+    const count = outcomes.filter(({ error }) => !error).length;
     const success = reason === null ? t('review.approved', { count }) : t('review.rejected');
+    // Includes earlier failures, so that the count equals that of `FailedDecisions`.
+    const failureCount = listFailures(log.decisions.getState()).length;
     const failure = t('review.failures.title', { count: failureCount });
-    if (failureCount > 0) showSnackbar(count > 0 ? `${success}. ${failure}` : failure, 'error');
+    if (count < outcomes.length)
+      showSnackbar(count > 0 ? `${success}. ${failure}` : failure, 'error');
     else if (isSuccessShown) showSnackbar(success);
     else announceOutcome(success, 'success');
     for (const { id } of submissions) {

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDetail } from '@/api/types';
-import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -11,20 +10,27 @@ import { DecisionBar } from '../components/DecisionBar';
 import { FailedDecisions } from '../components/FailedDecisions';
 import { QueueActions } from '../components/QueueActions';
 import { SubmissionBody } from '../components/SubmissionBody';
-import { useQueueCursor, useReviewQueue } from '../hooks/useReviewQueue';
+import { isForbidden, SubmissionBoundary } from '../components/SubmissionBoundary';
+import { useOpenSubmissionId } from '../hooks/useOpenSubmissionId';
+import { useQueueCursor, useReviewQueue, type QueueCursor } from '../hooks/useReviewQueue';
 import { useSubmissionDetail } from '../hooks/useSubmissions';
 
 interface SubmissionFrameProps {
   query: UseQueryResult<SubmissionDetail>;
+  cursor?: QueueCursor;
   subtitle?: string | null;
   footer: ReactNode;
 }
 
-function SubmissionFrame({ query, subtitle, footer }: SubmissionFrameProps): ReactElement {
+function SubmissionFrame({ query, cursor, subtitle, footer }: SubmissionFrameProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={query.data?.title ?? t('review.title')} subtitle={subtitle} footer={footer}>
-      <QueryBoundary query={query}>
+    <Screen
+      title={query.data?.title ?? t('review.title')}
+      subtitle={subtitle}
+      footer={!isForbidden(query) && footer}
+    >
+      <SubmissionBoundary query={query} cursor={cursor}>
         {(submission) => (
           <SubmissionBody
             submission={submission}
@@ -32,15 +38,15 @@ function SubmissionFrame({ query, subtitle, footer }: SubmissionFrameProps): Rea
             onRefresh={query.refetch}
           />
         )}
-      </QueryBoundary>
+      </SubmissionBoundary>
     </Screen>
   );
 }
 
-function QueuedSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>): ReactElement {
+function QueuedSubmission(props: ScreenProps<'SubmissionReview'>): ReactElement {
+  const { route, navigation } = props;
   const { t } = useTranslation();
-  // State, because a change of route parameters would render every navigator and screen again.
-  const [submissionId, setSubmissionId] = useState(route.params.submissionId);
+  const [submissionId, setSubmissionId] = useOpenSubmissionId(props);
   const query = useSubmissionDetail(submissionId);
   const queue = useReviewQueue(route.params);
   const cursor = useQueueCursor(queue, query.data, (nextId) =>
@@ -49,6 +55,7 @@ function QueuedSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>
   return (
     <SubmissionFrame
       query={query}
+      cursor={cursor}
       subtitle={
         cursor.index < 0
           ? null
@@ -80,7 +87,7 @@ function SingleSubmission({ route, navigation }: ScreenProps<'SubmissionReview'>
 
 export function SubmissionReviewScreen(props: ScreenProps<'SubmissionReview'>): ReactElement {
   return props.route.params.source === 'queue' ? (
-    <QueuedSubmission key={props.route.params.submissionId} {...props} />
+    <QueuedSubmission {...props} />
   ) : (
     <SingleSubmission {...props} />
   );

@@ -24,7 +24,7 @@ export function EnrollmentGoals({ enrollment, goals }: EnrollmentGoalsProps): Re
   return (
     <RowCard>
       <ListRow
-        title={joinDetails(enrollment.site_name, enrollment.unit)}
+        title={joinDetails(enrollment.internship_code, enrollment.site_name, enrollment.unit)}
         subtitle={joinDetails(
           formatter.formatDateRange(enrollment.start_date, enrollment.end_date),
           enrollment.consultant_name ?? t('review.filters.unassigned'),

@@ -23,6 +23,16 @@ export function AttentionText({ student }: { student: StudentProgress }): ReactE
   );
 }
 
+export function OtherPendingText({ student }: { student: StudentProgress }): ReactElement | null {
+  const { t } = useTranslation();
+  if (student.other_pending_count === 0) return null;
+  return (
+    <Text variant="caption" tone="warning">
+      {t('students.otherPending', { count: student.other_pending_count })}
+    </Text>
+  );
+}
+
 export function StudentRing({ student }: { student: StudentProgress }): ReactElement {
   const tone = student.progress_percent === 100 ? 'success' : 'info';
   return (
@@ -58,7 +68,12 @@ export function StudentRow({ student, hasInternship, onPress }: StudentRowProps)
       leading={<Avatar name={student.full_name} />}
       title={student.full_name}
       subtitle={joinDetails(hasInternship && student.internship_code, describeProgress(student))}
-      footnote={<AttentionText student={student} />}
+      footnote={
+        <>
+          <AttentionText student={student} />
+          <OtherPendingText student={student} />
+        </>
+      }
       trailing={<StudentRing student={student} />}
       onPress={onPress}
     />

@@ -8,7 +8,7 @@ import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import type { StudentProgress } from '../attention';
-import { AttentionText, StudentRing } from '../components/StudentRow';
+import { AttentionText, OtherPendingText, StudentRing } from '../components/StudentRow';
 
 type ColumnName =
   'name' | 'internship' | 'consultant' | 'goalsMet' | 'pending' | 'lastForm' | 'progress';
@@ -44,7 +44,16 @@ export function useStudentColumns(): Record<ColumnName, TableColumn<StudentProgr
       title: t('students.goalsMet'),
       renderCell: (student) => `${student.met_goal_count} / ${student.goal_count}`,
     },
-    pending: { title: t('common.status.pending'), renderCell: (student) => student.pending_count },
+    pending: {
+      title: t('common.status.pending'),
+      weight: 1.4,
+      renderCell: (student) => (
+        <Column shouldFill gap="none">
+          <Text>{student.pending_count}</Text>
+          <OtherPendingText student={student} />
+        </Column>
+      ),
+    },
     lastForm: {
       title: t('students.lastForm'),
       renderCell: ({ last_submitted_on: date }) => (date ? formatter.formatShortDate(date) : '–'),

@@ -12,6 +12,8 @@ export const students = {
   inactive_other: 'No form for {{count}} days',
   behind_one: 'Behind on {{count}} goal',
   behind_other: 'Behind on {{count}} goals',
+  otherPending_one: '{{count}} pending in another internship',
+  otherPending_other: '{{count}} pending in another internship',
   last: 'last {{date}}',
   noForms: 'no forms yet',
   withdrawn: 'Withdrawn',

@@ -12,6 +12,8 @@ export const students = {
   inactive_other: '{{count}} gündür form yok',
   behind_one: '{{count}} hedefte geride',
   behind_other: '{{count}} hedefte geride',
+  otherPending_one: 'Başka stajda {{count}} bekleyen',
+  otherPending_other: 'Başka stajda {{count}} bekleyen',
   last: 'son form {{date}}',
   noForms: 'henüz form yok',
   withdrawn: 'Ayrıldı',

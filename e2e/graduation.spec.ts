@@ -97,7 +97,7 @@ test('an empty department reaches a submitted starter birth record', async ({ op
 
   const student = await openApp(await addStudent(head));
   await fillBirthRecord(student);
-  await expectText(student, 'Counts toward Births conducted, Episiotomy and repair');
+  await expectText(student, 'Counts toward Births conducted · Episiotomy and repair');
   await press(student, 'Submit');
   await openTab(student, 'Goals');
   await expect(getScreen(student).getByText('0% · 1 pending')).toHaveCount(2);

@@ -121,6 +121,15 @@ export const scenes: Scene[] = [
     path: async (account) => `forms/${await findSubmissionId(account, 'approved')}`,
   },
   { name: 'form-conflict', role: 'student', path: getCorrectionPath, prepare: createConflictDraft },
+  {
+    name: 'form-future-time',
+    role: 'student',
+    path: 'home',
+    async prepare(context) {
+      await startBirthRecord(context);
+      await context.page.getByLabel('Time', { exact: true }).fill('23:59');
+    },
+  },
   { name: 'form-missing', role: 'student', path: 'forms/unknown' },
   {
     name: 'form-delete',

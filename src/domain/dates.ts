@@ -2,6 +2,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -36,6 +37,10 @@ export function parseCalendarDate(date: string): Date {
 
 export function toCalendarDate(deviceDate: Date): string {
   return lightFormat(deviceDate, 'yyyy-MM-dd');
+}
+
+export function getPreviousDate(date: string): string {
+  return toCalendarDate(subDays(parseCalendarDate(date), 1));
 }
 
 export function isCalendarDate(text: string): boolean {

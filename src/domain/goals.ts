@@ -1,5 +1,7 @@
 import type { Answers, GoalProgress, GoalRule } from '@/api/types';
 
+import { joinDetails } from './text';
+
 function containsCondition(answer: unknown, condition: unknown): boolean {
   if (!Array.isArray(condition)) return answer === condition;
   return Array.isArray(answer) && condition.every((option) => answer.includes(option));
@@ -14,6 +16,11 @@ export function matchGoalIds(rules: GoalRule[], answers: Answers): string[] {
       ),
     )
     .map((rule) => rule.goal_id);
+}
+
+/** A title may contain commas, so a comma cannot be the separator. */
+export function joinGoalTitles(goals: GoalProgress[]): string {
+  return joinDetails(...goals.map(({ title }) => title));
 }
 
 export function sortUnmetFirst(goals: GoalProgress[]): GoalProgress[] {

@@ -27,13 +27,17 @@ export function findCareDateKey(template: Template): string | undefined {
   return template.fields.find((field) => field.type === 'date' && !field.allow_future_date)?.key;
 }
 
+export function findCareTimeKey(template: Template): string | undefined {
+  return template.fields.find(({ type }) => type === 'time')?.key;
+}
+
 function getCareDateAndTime(
   template: Template,
   values: Answers,
   startedOn: string,
 ): Pick<StudentForm, 'careDate' | 'careTime'> {
   const date = values[findCareDateKey(template) ?? ''];
-  const time = values[template.fields.find(({ type }) => type === 'time')?.key ?? ''];
+  const time = values[findCareTimeKey(template) ?? ''];
   return {
     careDate: typeof date === 'string' && isCalendarDate(date) ? date : startedOn,
     careTime: typeof time === 'string' ? time : null,

@@ -11,6 +11,7 @@ import {
   getDate,
   type Department,
 } from '@tests/support/department';
+import { pickTime } from '@tests/support/formInputs';
 import { buildDraft, TestDevice } from '@tests/support/TestDevice';
 
 jest.mock('@/components/ui/TextField', () => ({
@@ -232,4 +233,62 @@ test('a keystroke in a form of 100 fields renders only that field', async () => 
   await act(() => typeInto('Field 50', 'a'));
   const renderedLabels = jest.mocked(TextField).mock.calls.map(([props]) => props.label);
   expect(new Set(renderedLabels)).toEqual(new Set(['Field 50']));
+});
+
+describe("at 00:20 in the department's time zone", () => {
+  const WARNING = 'It is not 23:50 yet today';
+
+  async function enterCareTime(time: string) {
+    const { department, device } = await openEditor([
+      ...BIRTH_FIELDS,
+      { key: 'time', label: 'Time', type: 'time' },
+    ]);
+    await typeInto('Birth weight', '3250');
+    device.clock.offsetMs = Date.parse(`${getDate()}T00:20+03:00`) - Date.now();
+    await pickTime('Time', time);
+    return department;
+  }
+
+  test('the warning of a future care time moves the date to yesterday', async () => {
+    const department = await enterCareTime('23:50');
+    await expectText(WARNING);
+    await press('It was yesterday');
+    expect(screen.queryByText(WARNING)).toBeNull();
+    const { values } = await submitAndRead(department);
+    expect(values).toMatchObject({ date: getDate(-1), time: '23:50' });
+  });
+
+  test('a future care time does not block Submit', async () => {
+    const department = await enterCareTime('23:50');
+    await expectText(WARNING);
+    const { values } = await submitAndRead(department);
+    expect(values).toMatchObject({ date: getDate(), time: '23:50' });
+  });
+
+  test('the current minute has no warning', async () => {
+    await enterCareTime('00:20');
+    await expectText('00:20');
+    expect(screen.queryByText('It was yesterday')).toBeNull();
+  });
+});
+
+test('goal titles that contain commas stay distinct', async () => {
+  const { head, student, internship, goal } = await createDepartment();
+  const internship_id = internship.id;
+  const other = await head.api.post<{ id: string }>('/goals', {
+    internship_id,
+    title: 'Risk, labour',
+    target_count: 5,
+  });
+  const goal_rules = [{ goal_id: goal.id }, { goal_id: other.id }];
+  await head.api.post('/templates', {
+    internship_id,
+    title: 'Triage',
+    fields: BIRTH_FIELDS,
+    goal_rules,
+  });
+  await launchAppAs(student);
+  await press('New form');
+  await press(/^Births · Risk, labour$/);
+  await expectText('Counts toward Births · Risk, labour');
 });

@@ -89,3 +89,29 @@ test('a list of 2,000 forms mounts only the visible rows', async () => {
   await expectText('2000 forms in your logbook');
   expect((await screen.findAllByText('3250 g')).length).toBeLessThan(40);
 });
+
+test('without a show_in_list field, a row has the first 3 short answers and no free text', async () => {
+  const department = await createDepartment([
+    { key: 'date', label: 'Date', type: 'date' },
+    { key: 'note', label: 'Note', type: 'note' },
+    { key: 'room', label: 'Room', type: 'text' },
+    { key: 'part', label: 'Your part', type: 'choice', options: ['Assisted'] },
+    { key: 'length', label: 'Length', type: 'number' },
+    { key: 'weight', label: 'Weight', type: 'number', unit: 'g' },
+    { key: 'apgar', label: 'Apgar', type: 'number' },
+    { key: 'time', label: 'Time', type: 'time' },
+  ]);
+  await department.submit({ note: 'Calm', room: 'B', part: 'Assisted', apgar: 9, time: '09:15' });
+  await launchAppAs(department.student);
+  await openTab('Forms');
+  await expectText('Assisted · 3,250 g · Apgar 9');
+});
+
+test("a form's detail names the internship's code", async () => {
+  const department = await createDepartment();
+  await department.submit();
+  await launchAppAs(department.student);
+  await openTab('Forms');
+  await press(/Birth record/);
+  await expectText('EBE-402 · City Hospital · Labour ward');
+});

@@ -6,6 +6,7 @@ import {
   createEmptyDepartment,
   createInternship,
   enrolStudent,
+  getDate,
 } from '@tests/support/department';
 
 test('Home invites a first form when there is no form and no goal', async () => {
@@ -35,3 +36,40 @@ test('Goals lists an unmet goal above a met one', async () => {
   const titles = screen.getAllByText(/^(Births|Visits)$/).map(({ props }) => props.children);
   expect(titles).toEqual(['Visits', 'Births']);
 });
+
+test('Home reports a withdrawn enrollment, and has no next goal', async () => {
+  const { head, student } = await createDepartment();
+  await head.api.patch(`/enrollments/${student.enrollmentId}`, { status: 'withdrawn' });
+  await launchAppAs(student);
+  await expectText('Your enrolment in this internship was withdrawn');
+  expect(screen.queryByText(/ended|Next goal/)).toBeNull();
+});
+
+test('Home reports an internship that was closed before its end date, and has no next goal', async () => {
+  const { head, student, internship } = await createDepartment();
+  await head.api.patch(`/internships/${internship.id}`, { active: false });
+  await launchAppAs(student);
+  await expectText(/closed early/);
+  expect(screen.queryByText('Next goal')).toBeNull();
+});
+
+test.each([
+  { targetCount: 1, startOffset: 0, expected: [] },
+  { targetCount: 1, startOffset: -140, expected: ['Behind'] },
+  { targetCount: 40, startOffset: 0, expected: ['2 a week to finish'] },
+])(
+  'the pace of $targetCount forms in 20 weeks is $expected',
+  async ({ targetCount, startOffset, expected }) => {
+    const { head, student, internship, goal } = await createDepartment();
+    await head.api.patch(`/internships/${internship.id}`, {
+      start_date: getDate(startOffset),
+      end_date: getDate(139),
+    });
+    await head.api.patch(`/goals/${goal.id}`, { target_count: targetCount });
+    await launchAppAs(student);
+    await expectText('Next goal');
+    expect(screen.queryAllByText(/a week|Behind/).map(({ props }) => props.children)).toEqual(
+      expected,
+    );
+  },
+);

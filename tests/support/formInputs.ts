@@ -13,6 +13,17 @@ export async function pickDate(label: string, date: string) {
   if (Platform.OS === 'ios') await press('Done');
 }
 
+export async function pickTime(label: string, time: string) {
+  await press(label);
+  fireEvent(
+    screen.getByTestId('date-time-picker'),
+    'valueChange',
+    {},
+    new Date(`2026-03-15T${time}`),
+  );
+  if (Platform.OS === 'ios') await press('Done');
+}
+
 export async function pickOption(label: string, value: string) {
   if (Platform.OS === 'ios') await press(label);
   const pickers = screen.UNSAFE_getAllByType(Picker);

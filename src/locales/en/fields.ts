@@ -2,6 +2,7 @@ export const fields = {
   noAnswer: 'No answer',
   redacted: 'Removed for privacy',
   previousAnswer: 'Was {{answer}}',
+  futureTime: { title: 'It is not {{time}} yet today', action: 'It was yesterday' },
   errors: {
     required: 'This needs an answer',
     invalid: 'Check this answer',

@@ -5,6 +5,7 @@ export const goals = {
   awaitingApproval: 'Awaiting approval',
   pace_one: '{{count}} a week to finish',
   pace_other: '{{count}} a week to finish',
+  behindSchedule: 'Behind',
   behind_one: 'Behind · {{count}} a week to finish',
   behind_other: 'Behind · {{count}} a week to finish',
   approved_one: '{{count}} approved',

@@ -6,6 +6,8 @@ export const home = {
   startsIn_one: 'starts tomorrow',
   startsIn_other: 'starts in {{count}} days',
   ended: 'ended',
+  closed: 'closed early',
+  withdrawn: 'Your enrolment in this internship was withdrawn',
   consultant: 'Consultant: {{name}}',
   noConsultant: 'No consultant assigned yet',
   draftProgress: 'Draft · {{answeredCount}} of {{fieldCount}} answered',

@@ -2,6 +2,7 @@ export const fields = {
   noAnswer: 'Yanıt yok',
   redacted: 'Gizlilik nedeniyle kaldırıldı',
   previousAnswer: 'Önceki yanıt: {{answer}}',
+  futureTime: { title: 'Bugün saat henüz {{time}} olmadı', action: 'Düne al' },
   errors: {
     required: 'Bu alan zorunlu',
     invalid: 'Bu yanıtı kontrol edin',

@@ -5,6 +5,7 @@ export const goals = {
   awaitingApproval: 'Onay bekliyor',
   pace_one: 'Bitirmek için haftada {{count}}',
   pace_other: 'Bitirmek için haftada {{count}}',
+  behindSchedule: 'Geride',
   behind_one: 'Geride · haftada {{count}} gerekli',
   behind_other: 'Geride · haftada {{count}} gerekli',
   approved_one: '{{count}} onaylı',

@@ -6,6 +6,8 @@ export const home = {
   startsIn_one: 'yarın başlıyor',
   startsIn_other: '{{count}} gün sonra başlıyor',
   ended: 'sona erdi',
+  closed: 'erken kapatıldı',
+  withdrawn: 'Bu stajdaki kaydınız sonlandırıldı',
   consultant: 'Danışman: {{name}}',
   noConsultant: 'Henüz danışman atanmadı',
   draftProgress: 'Taslak · {{answeredCount}}/{{fieldCount}} yanıtlandı',

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -38,24 +38,28 @@ interface AnswerFieldsProps {
   fields: FieldDefinition[];
   /** Receives the view of each field, for scrolling to it. */
   onFieldMount?: (key: string, view: View | null) => void;
+  /** Renders what follows the field with `key`. Its identity must be stable. */
+  renderAfterField?: (key: string) => ReactNode;
 }
 
 /** The inputs of a template, as one card per section. Short inputs share a line. */
 export const AnswerFields = memo(function AnswerFields(props: AnswerFieldsProps): ReactElement[] {
-  const { control, fields, onFieldMount } = props;
+  const { control, fields, onFieldMount, renderAfterField } = props;
   const getFieldLayout = useFieldLayout();
   return groupIntoSections(fields).map((section, index) => (
     <Card key={index} title={section.title}>
       <Row shouldWrap align="flex-start">
         {section.fields.map((field) => (
-          <View
-            key={field.key}
-            ref={(view) => onFieldMount?.(field.key, view)}
-            collapsable={false}
-            style={getFieldLayout(field)}
-          >
-            <AnswerField control={control} field={field} />
-          </View>
+          <Fragment key={field.key}>
+            <View
+              ref={(view) => onFieldMount?.(field.key, view)}
+              collapsable={false}
+              style={getFieldLayout(field)}
+            >
+              <AnswerField control={control} field={field} />
+            </View>
+            {renderAfterField?.(field.key)}
+          </Fragment>
         ))}
       </Row>
     </Card>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -14,6 +14,7 @@ import { AnswerFields } from '@/features/fields/components/AnswerFields';
 import { useAnswerForm } from '@/features/fields/hooks/useAnswerForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { findCareDateKey, findCareTimeKey } from '@/offline/forms';
 import { acceptsNewRevision } from '@/offline/reconciliation';
 import type { LocalSubmission } from '@/offline/types';
 import { playHaptic } from '@/platform/haptics';
@@ -25,6 +26,7 @@ import { useDeleteDraft } from '../hooks/useDeleteDraft';
 import { usePlacement } from '../hooks/useLogbook';
 import { useScrollToField } from '../hooks/useScrollToField';
 import { FormNotice } from './FormNotice';
+import { FutureTimeWarning } from './FutureTimeWarning';
 import { MatchedGoals } from './MatchedGoals';
 
 export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement {
@@ -40,7 +42,10 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
       return draft.template.fields.filter(({ key }) => !redactedKeys.includes(key));
     }),
   );
-  const { control, subscribe, setError, validateAnswers } = useAnswerForm(fields, draft.values);
+  const { control, subscribe, setError, setValue, validateAnswers } = useAnswerForm(
+    fields,
+    draft.values,
+  );
   const { writer, saveState } = useAutosave(draft);
   const { scrollRef, contentRef, registerField, scrollToField } = useScrollToField();
   const deleteDraft = useDeleteDraft(draft.id);
@@ -58,6 +63,16 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
       callback: ({ values }) => writer.update({ values: { ...values } }),
     });
   }, [draft.notice, setError, subscribe, writer]);
+
+  const dateKey = findCareDateKey(draft.template);
+  const timeKey = findCareTimeKey(draft.template);
+  const renderTimeWarning = useCallback(
+    (key: string) =>
+      dateKey && key === timeKey ? (
+        <FutureTimeWarning {...{ control, setValue, dateKey, timeKey }} />
+      ) : null,
+    [control, setValue, dateKey, timeKey],
+  );
 
   async function saveDraft(): Promise<void> {
     writer.update({});
@@ -123,7 +138,12 @@ export function FormEditor({ draft }: { draft: LocalSubmission }): ReactElement 
               />
             </Card>
           )}
-          <AnswerFields control={control} fields={fields} onFieldMount={registerField} />
+          <AnswerFields
+            control={control}
+            fields={fields}
+            onFieldMount={registerField}
+            renderAfterField={renderTimeWarning}
+          />
         </Column>
       </ScrollBody>
     </Screen>

@@ -11,6 +11,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { RowCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { joinGoalTitles } from '@/domain/goals';
 import { joinDetails } from '@/domain/text';
 import { AnswerList } from '@/features/fields/components/AnswerList';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -54,14 +55,22 @@ export function FormView({ formId }: { formId: string }): ReactElement {
   if (!form) return <MissingForm />;
 
   const { template, localCopy, serverCopy, status } = form;
-  const goalTitles = placement?.goals
-    .filter(({ id }) => !localCopy && status !== 'rejected' && serverCopy?.goal_ids.includes(id))
-    .map(({ title }) => title)
-    .join(', ');
+  const goalTitles = joinGoalTitles(
+    (placement?.goals ?? []).filter(
+      ({ id }) => !localCopy && status !== 'rejected' && serverCopy?.goal_ids.includes(id),
+    ),
+  );
   return (
     <Screen
       title={template.title}
-      subtitle={placement && joinDetails(placement.internship.site_name, placement.internship.unit)}
+      subtitle={
+        placement &&
+        joinDetails(
+          placement.internship.code,
+          placement.internship.site_name,
+          placement.internship.unit,
+        )
+      }
       footer={(status === 'draft' || status === 'rejected') && <FormAction form={form} />}
     >
       <ScrollBody onRefresh={() => syncEngine.synchronize()}>

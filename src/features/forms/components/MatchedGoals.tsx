@@ -6,7 +6,7 @@ import type { Answers, GoalRule } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { matchGoalIds } from '@/domain/goals';
+import { joinGoalTitles, matchGoalIds } from '@/domain/goals';
 import type { Placement } from '@/offline/placements';
 
 interface MatchedGoalsProps {
@@ -25,8 +25,7 @@ export function MatchedGoals({
     control,
     compute: (values: Answers) => {
       const goalIds = matchGoalIds(rules, values);
-      const goals = placement.goals.filter(({ id }) => goalIds.includes(id));
-      return goals.map(({ title }) => title).join(', ');
+      return joinGoalTitles(placement.goals.filter(({ id }) => goalIds.includes(id)));
     },
   });
   if (rules.length === 0) return null;

@@ -7,6 +7,7 @@ import { RecordList } from '@/components/composite/RecordList';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
 import { Screen } from '@/components/layout/Screen';
 import { IconTile } from '@/components/ui/Icon';
+import { joinGoalTitles } from '@/domain/goals';
 import { joinDetails } from '@/domain/text';
 import { FirstSyncPlaceholder } from '@/features/sync/components/FirstSyncPlaceholder';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -42,7 +43,7 @@ export function TemplatePickerScreen({ navigation }: ScreenProps<'TemplatePicker
           <ListRow
             leading={<IconTile name={template.icon} />}
             title={template.title}
-            subtitle={goals.map(({ title }) => title).join(', ')}
+            subtitle={joinGoalTitles(goals)}
             onPress={() =>
               navigation.replace('FormEditor', {
                 formId: randomUUID(),

@@ -12,6 +12,12 @@ function PacePill({ goal }: { goal: GoalProgress }): ReactElement | null {
   if (goal.is_met) return <Pill tone="success" icon="checkmark" label={t('goals.met')} />;
   if (goal.weekly_pace === null) return null;
   if (goal.weekly_pace === 0) return <Pill tone="info" label={t('goals.awaitingApproval')} />;
+  // The pace is rounded up, so 1 also stands for a single form in 20 weeks.
+  if (goal.weekly_pace === 1) {
+    return goal.is_behind_schedule ? (
+      <Pill tone="warning" label={t('goals.behindSchedule')} />
+    ) : null;
+  }
   return (
     <Pill
       tone={goal.is_behind_schedule ? 'warning' : 'info'}

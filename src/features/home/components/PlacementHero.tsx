@@ -16,18 +16,21 @@ export function PlacementHero({ placement }: { placement: Placement }): ReactEle
   const timing = {
     running: t('home.daysLeft', { count: countDaysBetween(today, internship.end_date) + 1 }),
     upcoming: t('home.startsIn', { count: countDaysBetween(today, internship.start_date) }),
-    ended: t('home.ended'),
+    ended: t(today > internship.end_date ? 'home.ended' : 'home.closed'),
   }[phase];
+  const dates = formatter.formatDateRange(internship.start_date, internship.end_date);
+  const consultant = enrollment.consultant_name
+    ? t('home.consultant', { name: enrollment.consultant_name })
+    : t('home.noConsultant');
   return (
     <ProgressHero
       percent={summarizeGoals(goals).progressPercent}
       title={joinDetails(internship.site_name, internship.unit)}
-      lines={[
-        joinDetails(formatter.formatDateRange(internship.start_date, internship.end_date), timing),
-        enrollment.consultant_name
-          ? t('home.consultant', { name: enrollment.consultant_name })
-          : t('home.noConsultant'),
-      ]}
+      lines={
+        enrollment.status === 'withdrawn'
+          ? [t('home.withdrawn')]
+          : [joinDetails(dates, timing), consultant]
+      }
     />
   );
 }

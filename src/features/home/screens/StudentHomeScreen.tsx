@@ -39,7 +39,7 @@ export function StudentHomeScreen({ navigation }: ScreenProps<'Home'>): ReactEle
       ({ enrollment, acceptsUploads }) => enrollment.id === enrollmentId && acceptsUploads,
     ),
   );
-  const [nextGoal] = (placement?.goals ?? [])
+  const [nextGoal] = (placement && placement.phase !== 'ended' ? placement.goals : [])
     .filter((goal) => !goal.is_met)
     .sort((a, b) => a.progress_percent - b.progress_percent);
 

@@ -6,6 +6,7 @@ import { SectionHeading } from '@/components/composite/SectionHeading';
 import { Banner } from '@/components/feedback/Banner';
 import { useConfirmation } from '@/components/feedback/Confirmation';
 import { QueryPlaceholder } from '@/components/feedback/QueryBoundary';
+import { ColumnPair } from '@/components/layout/ColumnPair';
 import { RowCard } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
@@ -70,13 +71,14 @@ export function StudentGraduationSection(props: StudentGraduationSectionProps): 
   const { requirements, priorCredits } = query.data;
   const canAddCredit = isHead && requirements.length > 0;
   const addAction = { label: t('priorCredit.add'), onPress: () => setIsAdding(true) };
-  return (
-    <Column>
-      {requirements.length > 0 ? (
-        <RequirementTotals requirements={requirements} />
-      ) : (
-        <Banner tone="neutral" icon="school-outline" title={t('requirements.empty.title')} />
-      )}
+  const totals =
+    requirements.length > 0 ? (
+      <RequirementTotals requirements={requirements} />
+    ) : (
+      <Banner tone="neutral" icon="school-outline" title={t('requirements.empty.title')} />
+    );
+  const records = (
+    <>
       {isHead && <LogbookCard {...props} />}
       {(canAddCredit || priorCredits.length > 0) && (
         <>
@@ -94,6 +96,11 @@ export function StudentGraduationSection(props: StudentGraduationSectionProps): 
           </RowCard>
         </>
       )}
+    </>
+  );
+  return (
+    <Column>
+      {isHead || priorCredits.length > 0 ? <ColumnPair first={totals} second={records} /> : totals}
       <PriorCreditSheet
         key={props.studentId}
         {...props}

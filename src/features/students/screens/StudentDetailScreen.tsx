@@ -82,26 +82,21 @@ export function StudentDetailScreen({
               <FailedDecisions />
               <ColumnPair
                 first={
-                  <>
-                    {goals.data ? (
-                      renderEnrollments(enrollments.slice(0, currentCount))
-                    ) : (
-                      <QueryPlaceholder query={goals} />
-                    )}
-                    {isWide && earlierInternships}
-                  </>
+                  goals.data ? (
+                    renderEnrollments(enrollments.slice(0, currentCount))
+                  ) : (
+                    <QueryPlaceholder query={goals} />
+                  )
                 }
                 second={
                   <>
                     <RecentForms studentId={studentId} />
-                    <SectionHeading title={t('reports.sections.graduation')} />
-                    <StudentGraduationSection
-                      studentId={studentId}
-                      studentName={student.full_name}
-                    />
+                    {isWide && earlierInternships}
                   </>
                 }
               />
+              <SectionHeading title={t('reports.sections.graduation')} />
+              <StudentGraduationSection studentId={studentId} studentName={student.full_name} />
               {!isWide && earlierInternships}
             </ScrollBody>
           ) : (

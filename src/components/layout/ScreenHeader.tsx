@@ -12,7 +12,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSession } from '@/providers/sessionContext';
-import { defineStyles, radii, spacing } from '@/theme';
+import { defineStyles, radii, sizes, spacing } from '@/theme';
 
 import { HeaderBackground } from './HeaderBackground';
 
@@ -49,7 +49,7 @@ export function PhoneHeader(props: ScreenHeaderProps): ReactElement {
     <HeaderBackground>
       <Row>
         {!isTab && <HeaderBackArrow isOnBrand />}
-        <Column gap="none" shouldFill>
+        <Column gap="none" shouldFill style={styles.titles}>
           <Text variant={isTab ? 'title' : 'heading'} color="onBrand" role="heading">
             {title}
           </Text>
@@ -87,7 +87,7 @@ export function WideHeader({ title, subtitle, isTab, actions }: ScreenHeaderProp
   return (
     <Row style={[styles.wideHeader, { marginTop: insets.top }]}>
       {!isTab && <HeaderBackArrow />}
-      <Column gap="none" shouldFill>
+      <Column gap="none" shouldFill style={styles.titles}>
         <Text variant="title" role="heading">
           {title}
         </Text>
@@ -105,6 +105,8 @@ export function WideHeader({ title, subtitle, isTab, actions }: ScreenHeaderProp
 }
 
 const useStyles = defineStyles((palette) => ({
+  // As tall as a title with a subtitle, so that the body stays in position when one loads.
+  titles: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   avatarTarget: { padding: spacing.xs, margin: -spacing.xs },
   hero: {
     padding: 14,

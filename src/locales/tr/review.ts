@@ -5,7 +5,7 @@ export const review = {
   oldest_one: 'en eskisi {{count}} gün',
   oldest_other: 'en eskisi {{count}} gün',
   position: '{{number}} / {{total}}',
-  search: 'Öğrenci veya form ara',
+  search: 'Öğrenci ya da form ara',
   allForms: 'Tüm formlar',
   noForms: 'Henüz form yok',
   noMatch: 'Eşleşen form yok',

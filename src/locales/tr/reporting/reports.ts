@@ -2,7 +2,7 @@ export const reports = {
   title: 'Raporlar',
   sections: { internships: 'Stajlar', consultants: 'Danışmanlar', graduation: 'Mezuniyet' },
   problemReports: 'Sorun bildirimleri',
-  auditLog: 'İşlem kayıtları',
+  auditLog: 'İşlem geçmişi',
   export: 'CSV indir',
   exportNamed: 'CSV olarak indir: {{title}}',
   formExports: 'Formları dışa aktar',

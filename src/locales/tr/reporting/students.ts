@@ -1,6 +1,6 @@
 export const students = {
   title: 'Öğrenciler',
-  search: 'Ad veya numara ile ara',
+  search: 'Ad ya da numara ile ara',
   noMatch: 'Eşleşen öğrenci yok',
   clearSearch: 'Aramayı temizle',
   needAttention: 'Takip gerektirenler',

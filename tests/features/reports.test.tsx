@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
 import { getProfile } from '@/api/auth';
+import type { Page, Schemas } from '@/api/types';
 import { expectText, launchAppAs, openTab, press, typeInto } from '@tests/support/app';
 import {
   createConsultant,
@@ -117,7 +118,15 @@ test("a student's row counts the pending forms of her previous internship", asyn
 });
 
 test('an inactive student is listed before one who is behind schedule', async () => {
-  await launchAppAs(department.consultant);
+  const { network } = await launchAppAs(department.consultant);
+  // Inactivity counts from the enrollment's creation, which the API cannot backdate.
+  network.interceptor = async (request, forward) => {
+    const response = await forward();
+    if (request.url !== '/reports/students') return response;
+    const data: Page<Schemas['StudentReportRow']> = JSON.parse(response.data);
+    data.items.find(({ full_name }) => full_name === 'Gülşah Öztürk')!.inactive_day_count = 30;
+    return { ...response, data };
+  };
   await openTab('Students');
   const notes = await screen.findAllByText(/No form for|Behind on/);
   expect(notes).toHaveLength(2);

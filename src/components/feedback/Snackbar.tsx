@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -9,6 +8,7 @@ import { KeyboardFooter } from '@/platform/keyboard';
 import { defineStyles, radii, sizes, spacing, useIsWideLayout } from '@/theme';
 
 import { Banner } from './Banner';
+import { SnackbarBoundaryContext } from './SnackbarArea';
 
 type Outcome = 'success' | 'error';
 type ShowSnackbar = (text: string, outcome?: Outcome) => void;
@@ -18,8 +18,6 @@ const DURATION_MS_BY_OUTCOME = { success: 3_000, error: 7_000 };
 
 const SnackbarContext = createContext<ShowSnackbar>(() => undefined);
 const SnackbarMessageContext = createContext<Message | null>(null);
-/** Receives the distance from the top of the window to the lowest point that a snackbar may cover. */
-const SnackbarBoundaryContext = createContext<(boundaryY: number) => void>(() => undefined);
 
 /** Reports an outcome by haptic and screen reader only. */
 export function announceOutcome(text: string, outcome: Outcome): void {
@@ -30,29 +28,6 @@ export function announceOutcome(text: string, outcome: Outcome): void {
 /** Returns a function that shows a short message, with a matching haptic. */
 export function useSnackbar(): ShowSnackbar {
   return use(SnackbarContext);
-}
-
-/**
- * The part of a screen between its header and its footer or tabs. While the screen is focused,
- * snackbars lie `bottomClearance` above its lower edge. Its parent must start at the window's top.
- */
-export function SnackbarArea(props: PropsWithChildren<{ bottomClearance: number }>): ReactElement {
-  const { bottomClearance, children } = props;
-  const styles = useStyles();
-  const isFocused = useIsFocused();
-  const setBoundaryY = use(SnackbarBoundaryContext);
-  const [bottomY, setBottomY] = useState(0);
-  useEffect(() => {
-    if (isFocused && bottomY > 0) setBoundaryY(bottomY - bottomClearance);
-  }, [isFocused, bottomY, bottomClearance, setBoundaryY]);
-  return (
-    <View
-      style={styles.area}
-      onLayout={({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)}
-    >
-      {children}
-    </View>
-  );
 }
 
 function Snackbar({ text, outcome }: Message): ReactElement {
@@ -117,7 +92,6 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 }
 
 const useStyles = defineStyles((palette) => ({
-  area: { flex: 1 },
   overlay: {
     position: 'absolute',
     top: 0,

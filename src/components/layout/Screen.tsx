@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
-import { SnackbarArea } from '@/components/feedback/Snackbar';
+import { SnackbarArea } from '@/components/feedback/SnackbarArea';
 import { Button } from '@/components/ui/Button';
 import { KeyboardFooter } from '@/platform/keyboard';
 import { defineStyles, radii, sizes, spacing, useIsWideLayout } from '@/theme';

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ComponentType, type ReactElement } from 'react';
 
 import type { Role } from '@/api/types';
-import { BlankPage } from '@/components/feedback/FullPageMessage';
+import { BlankPage, LoadingPage } from '@/components/feedback/FullPageMessage';
 import { useIsMotionReduced } from '@/components/ui/reducedMotion';
 import { useSession } from '@/providers/sessionContext';
 import { useIsDarkTheme, usePalette } from '@/theme';
@@ -19,7 +19,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <Suspense fallback={<BlankPage />}>{children}</Suspense>;
+  return <Suspense fallback={<LoadingPage />}>{children}</Suspense>;
 }
 
 function RoleTabs(): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { useIsWideLayout } from '@/theme';
 
 interface ColumnPairProps {
@@ -8,20 +9,18 @@ interface ColumnPairProps {
   second: ReactNode;
 }
 
-/** Two columns side by side on a wide screen, and one above the other on a phone. */
+/**
+ * Two columns side by side on a wide screen, and one above the other on a phone. Both layouts have
+ * the same tree, so the children keep their state when a tablet rotates.
+ */
 export function ColumnPair({ first, second }: ColumnPairProps): ReactElement {
-  if (!useIsWideLayout()) {
-    return (
-      <>
-        {first}
-        {second}
-      </>
-    );
-  }
+  const isWide = useIsWideLayout();
   return (
-    <Row align="stretch" gap="lg">
-      <Column shouldFill>{first}</Column>
-      <Column shouldFill>{second}</Column>
-    </Row>
+    <Column gap={isWide ? 'lg' : 'md'} style={isWide && styles.wide}>
+      <Column shouldFill={isWide}>{first}</Column>
+      <Column shouldFill={isWide}>{second}</Column>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ wide: { flexDirection: 'row' } });

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { ColumnPair } from '@/components/layout/ColumnPair';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { Column, Row } from '@/components/ui/Stack';
 import { joinDetails } from '@/domain/text';
 import type { ScreenProps } from '@/navigation/types';
-import { useIsWideLayout } from '@/theme';
 
 import { GoalSection } from '../components/GoalSection';
 import { InternshipSummary } from '../components/InternshipSummary';
@@ -16,23 +15,16 @@ import { TemplateSection } from '../components/TemplateSection';
 import { useInternshipSetup, type InternshipSetup } from '../hooks/useSetup';
 
 function InternshipSections({ setup }: { setup: InternshipSetup }): ReactElement {
-  const isWide = useIsWideLayout();
-  const columns = (
-    <>
-      <Column shouldFill={isWide}>
-        <StudentSection setup={setup} />
-        <TemplateSection setup={setup} />
-      </Column>
-      <Column shouldFill={isWide}>
-        <GoalSection setup={setup} />
-      </Column>
-    </>
-  );
-  if (!isWide) return columns;
   return (
-    <Row align="flex-start" gap="xl">
-      {columns}
-    </Row>
+    <ColumnPair
+      first={
+        <>
+          <StudentSection setup={setup} />
+          <TemplateSection setup={setup} />
+        </>
+      }
+      second={<GoalSection setup={setup} />}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useFormatter } from '@/hooks/useFormatter';
 import { defineStyles, radii, sizes, spacing, useIsWideLayout } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -10,6 +11,8 @@ import { SelectedChipContext, useChipLayout, useChipScroll } from './useChipScro
 
 interface ChipProps {
   label: string;
+  /** Follows `label` in parentheses. */
+  count?: number;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   onPress: () => void;
@@ -20,7 +23,10 @@ interface ChipProps {
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const { label, onPress, role = 'radio', isSelected = false } = props;
+  const { count, onPress, role = 'radio', isSelected = false } = props;
+  const formatter = useFormatter();
+  const label =
+    count === undefined ? props.label : `${props.label} (${formatter.formatNumber(count)})`;
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'text';
   const icon = role === 'checkbox' && isSelected ? 'checkmark' : props.icon;

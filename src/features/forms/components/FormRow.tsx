@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { StatusPill } from '@/components/composite/StatusPill';
 import { IconTile } from '@/components/ui/Icon';
+import { PressableRow } from '@/components/ui/PressableRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useAnswerText } from '@/features/fields/hooks/useAnswerText';
 import { isUndelivered, type StudentForm } from '@/offline/forms';
 import { spacing } from '@/theme';
@@ -20,7 +20,7 @@ export function FormRow({ form }: { form: StudentForm }): ReactElement {
   const openForm = useOpenForm();
   const summary = summarizeAnswers(form.template.fields, form.values);
   return (
-    <Touchable style={styles.row} onPress={() => openForm(form)}>
+    <PressableRow style={styles.row} onPress={() => openForm(form)}>
       <Row>
         <IconTile name={form.template.icon} />
         <Column gap="none" shouldFill>
@@ -42,7 +42,7 @@ export function FormRow({ form }: { form: StudentForm }): ReactElement {
           )}
         </Column>
       </Row>
-    </Touchable>
+    </PressableRow>
   );
 }
 

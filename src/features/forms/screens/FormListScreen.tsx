@@ -87,7 +87,8 @@ export function FormListScreen({ route }: ScreenProps<'Forms'>): ReactElement {
                 {filters.map(({ status, count }) => (
                   <Chip
                     key={status}
-                    label={`${t(`forms.filters.${status}`)} (${count})`}
+                    label={t(`forms.filters.${status}`)}
+                    count={count}
                     isSelected={status === selectedStatus}
                     onPress={() => navigation.setParams({ status })}
                   />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { PressableRow } from '@/components/ui/PressableRow';
 import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/theme';
@@ -17,7 +17,7 @@ export function InboxRow({ report }: { report: ProblemReport }): ReactElement {
   const navigation = useNavigation();
   const formatter = useFormatter();
   return (
-    <Touchable
+    <PressableRow
       style={styles.row}
       onPress={() => navigation.navigate('ProblemDetail', { reportId: report.id })}
     >
@@ -31,7 +31,7 @@ export function InboxRow({ report }: { report: ProblemReport }): ReactElement {
         status={report.status}
       />
       <Text numberOfLines={2}>{report.text}</Text>
-    </Touchable>
+    </PressableRow>
   );
 }
 

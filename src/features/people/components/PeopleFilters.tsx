@@ -29,7 +29,8 @@ export function PeopleFilters(props: PeopleFiltersProps): ReactElement {
           return (
             <Chip
               key={filter}
-              label={`${t(`people.filters.${filter}`)} (${count})`}
+              label={t(`people.filters.${filter}`)}
+              count={count}
               isSelected={filter === query.filter}
               onPress={() => onChange({ filter })}
             />

@@ -28,9 +28,13 @@ export function DepartmentReportsScreen(props: ScreenProps<'DepartmentReports'>)
   const [period, setPeriod] = useState<PeriodQuery>({});
   const section = SECTIONS.find((name) => name === route.params?.section) ?? 'internships';
 
-  const problemLabel = t('reports.problemReports') + (problemCount ? ` (${problemCount})` : '');
   const links = [
-    { icon: 'help-buoy-outline', label: problemLabel, name: 'ProblemInbox' },
+    {
+      icon: 'help-buoy-outline',
+      label: t('reports.problemReports'),
+      count: problemCount || undefined,
+      name: 'ProblemInbox',
+    },
     { icon: 'people-outline', label: t('students.title'), name: 'StudentList' },
     { icon: 'documents-outline', label: t('review.allForms'), name: 'SubmissionList' },
     { icon: 'receipt-outline', label: t('reports.auditLog'), name: 'AuditLog' },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { Chip, ChipBar } from '@/components/ui/Chip';
-import { useFormatter } from '@/hooks/useFormatter';
 
 import type { QuickFilter } from '../queue';
 
@@ -18,22 +17,18 @@ interface QuickFiltersProps {
 /** A chip for each filter that selects something. */
 export function QuickFilters({ summary, value, onChange }: QuickFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const names = FILTER_NAMES.filter((name) => name === value || summary[`${name}_count`] > 0);
   return (
     <ChipBar>
-      {[undefined, ...names].map((name) => {
-        const label = t(name ? `review.filters.${name}` : 'common.all');
-        const count = formatter.formatNumber(summary[`${name ?? 'pending'}_count`]);
-        return (
-          <Chip
-            key={name ?? 'all'}
-            label={`${label} (${count})`}
-            isSelected={name === value}
-            onPress={() => onChange(name)}
-          />
-        );
-      })}
+      {[undefined, ...names].map((name) => (
+        <Chip
+          key={name ?? 'all'}
+          label={t(name ? `review.filters.${name}` : 'common.all')}
+          count={summary[`${name ?? 'pending'}_count`]}
+          isSelected={name === value}
+          onPress={() => onChange(name)}
+        />
+      ))}
     </ChipBar>
   );
 }

@@ -8,7 +8,8 @@ import type { HeaderAction } from '@/components/layout/ScreenHeader';
 import { Chip, ChipBar } from '@/components/ui/Chip';
 import type { ScreenProps } from '@/navigation/types';
 
-import { CourseList, InternshipList } from '../components/setupLists';
+import { CourseList } from '../components/CourseList';
+import { InternshipList } from '../components/InternshipList';
 import { useSetupOverview } from '../hooks/useSetup';
 
 const LIST_NAMES = ['internships', 'courses'] as const;

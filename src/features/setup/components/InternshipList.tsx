@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Internship } from '@/api/types';
@@ -7,20 +7,11 @@ import { ListRow } from '@/components/composite/ListRow';
 import { RecordList } from '@/components/composite/RecordList';
 import { IconTile } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 
-import type { SetupOverview } from '../hooks/useSetup';
 import { describeInternship } from '../internshipText';
 import { getInternshipPhase, INTERNSHIP_PHASES, isInternshipOpen } from '../phases';
-import type { Course } from '../types';
-
-interface SetupListProps {
-  overview: SetupOverview;
-  header: ReactNode;
-  placeholder: ReactElement;
-  onRefresh: () => Promise<unknown>;
-}
+import type { SetupListProps } from './setupListProps';
 
 export function InternshipList({ overview, ...listProps }: SetupListProps): ReactElement {
   const { t } = useTranslation();
@@ -66,51 +57,6 @@ export function InternshipList({ overview, ...listProps }: SetupListProps): Reac
           { title: t('setup.internship.unit'), weight: 1.3, renderCell: (row) => row.unit },
           { title: t('setup.course.name'), weight: 1.6, renderCell: getCourseTitle },
           { title: t('setup.internship.dates'), weight: 1.8, renderCell: formatDates },
-        ],
-      }}
-    />
-  );
-}
-
-export function CourseList({ overview, ...listProps }: SetupListProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openCourse = ({ id }: Course): void => navigation.navigate('CourseForm', { courseId: id });
-  const listInternshipCodes = (course: Course): string[] =>
-    overview.internships.filter((row) => row.course_id === course.id).map(({ code }) => code);
-  return (
-    <RecordList
-      {...listProps}
-      sections={[
-        { items: overview.courses.filter(({ active }) => active) },
-        {
-          title: t('setup.phases.deactivated'),
-          items: overview.courses.filter(({ active }) => !active),
-        },
-      ]}
-      getKey={({ id }) => id}
-      renderRow={(course) => (
-        <ListRow
-          leading={<IconTile name="book" tone={course.active ? 'info' : 'neutral'} />}
-          title={course.title}
-          subtitle={joinDetails(course.code, course.term)}
-          onPress={() => openCourse(course)}
-        />
-      )}
-      table={{
-        onPressRow: openCourse,
-        columns: [
-          {
-            title: t('setup.course.code'),
-            renderCell: ({ code }) => <Text variant="strong">{code}</Text>,
-          },
-          { title: t('setup.course.title'), weight: 2.5, renderCell: ({ title }) => title },
-          { title: t('setup.course.term'), weight: 1.5, renderCell: ({ term }) => term },
-          {
-            title: t('setup.lists.internships.title'),
-            weight: 2.5,
-            renderCell: (course) => listInternshipCodes(course).join(', '),
-          },
         ],
       }}
     />

@@ -12,19 +12,16 @@ function PacePill({ goal }: { goal: GoalProgress }): ReactElement | null {
   if (goal.is_met) return <Pill tone="success" icon="checkmark" label={t('goals.met')} />;
   if (goal.weekly_pace === null) return null;
   if (goal.weekly_pace === 0) return <Pill tone="info" label={t('goals.awaitingApproval')} />;
+  const remainingCount = goal.target_count - goal.approved_count - goal.pending_count;
   // The pace is rounded up, so 1 also stands for a single form in 20 weeks.
-  if (goal.weekly_pace === 1) {
-    return goal.is_behind_schedule ? (
-      <Pill tone="warning" label={t('goals.behindSchedule')} />
-    ) : null;
-  }
-  return (
-    <Pill
-      tone={goal.is_behind_schedule ? 'warning' : 'info'}
-      label={t(goal.is_behind_schedule ? 'goals.behind' : 'goals.pace', {
-        count: goal.weekly_pace,
-      })}
-    />
+  const pace =
+    goal.weekly_pace === 1
+      ? t('goals.remaining', { formCount: remainingCount })
+      : t('goals.pace', { formCount: goal.weekly_pace });
+  return goal.is_behind_schedule ? (
+    <Pill tone="warning" label={joinDetails(t('goals.behind'), pace)} />
+  ) : (
+    <Pill tone="info" label={pace} />
   );
 }
 

@@ -1,3 +1,4 @@
+import { deleteExpiredReasonDrafts } from '@/features/review/ReasonDrafts';
 import type { Database } from '@/offline/Database';
 import { migrateDatabase } from '@/offline/migrations';
 import { openSessionStore } from '@/store/sessionStore';
@@ -24,6 +25,8 @@ export async function createServices(dependencies: AppDependencies): Promise<Ser
       isBlocked = false;
     }
   }
+
+  void deleteExpiredReasonDrafts(dependencies.clock);
 
   return {
     ...dependencies,

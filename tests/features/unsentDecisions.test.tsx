@@ -49,11 +49,11 @@ test('a reason that was typed but not sent survives a restart', async () => {
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(REASON);
 });
 
-test('a typed reason is deleted from the device after a week', async () => {
+test('a typed reason is deleted from the device after a week, whoever signs in', async () => {
   const device = await TestDevice.create();
   device.clock.offsetMs = 8 * 24 * 60 * 60 * 1000;
   screen.unmount();
-  await launchAppAs(department.consultant, device);
+  await launchAppAs(department.student, device);
   await waitFor(async () => expect(await readDeviceStorage()).not.toContain(REASON));
 });
 

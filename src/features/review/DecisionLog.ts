@@ -105,10 +105,13 @@ export class DecisionLog {
     return decisions.filter(({ isSending, error }) => isSending || error).length;
   }
 
-  discardFailures(): void {
-    const entries = [...this.decisions.getState()];
-    for (const [, { submission, error }] of entries) if (error) this.deleteStoredData(submission);
-    this.decisions.setState(new Map(entries.filter(([, { error }]) => !error)), true);
+  discardFailures(failures: Decision[]): void {
+    const decisions = new Map(this.decisions.getState());
+    for (const { submission } of failures) {
+      decisions.delete(submission.id);
+      this.deleteStoredData(submission);
+    }
+    this.decisions.setState(decisions, true);
   }
 
   private async requestDecisions(

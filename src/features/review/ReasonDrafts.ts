@@ -7,6 +7,7 @@ import { KeyedStorage } from './KeyedStorage';
 
 /** A draft can quote a patient's name, and stays behind when someone else decides its form. */
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const KEY_PREFIX = 'pinard.reasonDraft.';
 
 type SubmissionRevision = Pick<SubmissionSummary, 'id' | 'revision'>;
 
@@ -19,6 +20,14 @@ export function getDraftKey({ id, revision }: SubmissionRevision): string {
   return `${id}.${revision}`;
 }
 
+/** Covers every user of the device, since the author may never sign in again. */
+export async function deleteExpiredReasonDrafts(clock: Clock): Promise<void> {
+  const storage = new KeyedStorage<StoredDraft>(KEY_PREFIX);
+  for (const [key, { savedAtMs }] of await storage.readEntries()) {
+    if (clock.getTime().getTime() - savedAtMs > MAX_AGE_MS) storage.writeEntry(key, null);
+  }
+}
+
 /** Rejection reasons as they are typed, kept on the device for `MAX_AGE_MS`. */
 export class ReasonDrafts {
   readonly reasonByKey = createStore<ReadonlyMap<string, string>>(() => new Map());
@@ -28,15 +37,12 @@ export class ReasonDrafts {
     userId: string,
     private readonly clock: Clock,
   ) {
-    this.storage = new KeyedStorage(`pinard.reasonDraft.${userId}.`);
+    this.storage = new KeyedStorage(`${KEY_PREFIX}${userId}.`);
   }
 
   async restore(): Promise<void> {
-    const restored = new Map<string, string>();
-    for (const [key, { reason, savedAtMs }] of await this.storage.readEntries()) {
-      if (this.clock.getTime().getTime() - savedAtMs < MAX_AGE_MS) restored.set(key, reason);
-      else this.storage.writeEntry(key, null);
-    }
+    const entries = await this.storage.readEntries();
+    const restored = entries.map(([key, { reason }]) => [key, reason] as const);
     this.reasonByKey.setState((current) => new Map([...restored, ...current]), true);
   }
 

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useConfirmation } from '@/components/feedback/Confirmation';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { ButtonRow, Column } from '@/components/ui/Stack';
@@ -23,15 +22,21 @@ export function FailedDecisions(): ReactElement | null {
   const { t } = useTranslation();
   const describeError = useErrorMessage();
   const { decisions, decide, discardFailures } = useDecisions();
-  const requestConfirmation = useConfirmation();
   const [isOpen, setIsOpen] = useState(false);
+  // Confirmed inside the sheet: iOS cannot present a dialog while it dismisses another.
+  const [failuresToDiscard, setFailuresToDiscard] = useState<Decision[] | null>(null);
   const failures = listFailures(decisions);
   const retriable = failures.filter(({ error }) => !error?.isRefusal).slice(0, MAX_SELECTION_SIZE);
   const [first] = failures;
   if (!first) return null;
 
-  function retryDecisions(): void {
+  function closeSheet(): void {
     setIsOpen(false);
+    setFailuresToDiscard(null);
+  }
+
+  function retryDecisions(): void {
+    closeSheet();
     for (const reason of new Set(retriable.map(({ rejectionReason }) => rejectionReason))) {
       const group = retriable.filter(({ rejectionReason }) => rejectionReason === reason);
       decide(
@@ -39,17 +44,6 @@ export function FailedDecisions(): ReactElement | null {
         reason,
       );
     }
-  }
-
-  async function confirmDiscard(): Promise<void> {
-    setIsOpen(false);
-    const isConfirmed = await requestConfirmation({
-      title: t('review.failures.confirmDiscard', { count: failures.length }),
-      message: t('review.failures.confirmDiscardMessage'),
-      confirmLabel: t('review.failures.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardFailures();
   }
 
   const title = t('review.failures.title', { count: failures.length });
@@ -70,18 +64,45 @@ export function FailedDecisions(): ReactElement | null {
           onPress={retryDecisions}
         />
       )}
-      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <ButtonRow>
-          <Button
-            variant="dangerOutline"
-            label={t('review.failures.discard')}
-            shouldGrow
-            onPress={() => void confirmDiscard()}
+      <Sheet title={title} isOpen={isOpen} onClose={closeSheet}>
+        {failuresToDiscard && (
+          <Banner
+            tone="danger"
+            title={t('review.failures.confirmDiscard', { count: failuresToDiscard.length })}
+            message={t('review.failures.confirmDiscardMessage')}
           />
-          {retriable.length > 0 && (
-            <Button shouldGrow label={t('common.retry')} onPress={retryDecisions} />
-          )}
-        </ButtonRow>
+        )}
+        {failuresToDiscard ? (
+          <ButtonRow>
+            <Button
+              variant="outline"
+              label={t('common.cancel')}
+              shouldGrow
+              onPress={() => setFailuresToDiscard(null)}
+            />
+            <Button
+              variant="danger"
+              label={t('review.failures.discard')}
+              shouldGrow
+              onPress={() => {
+                closeSheet();
+                discardFailures(failuresToDiscard);
+              }}
+            />
+          </ButtonRow>
+        ) : (
+          <ButtonRow>
+            <Button
+              variant="dangerOutline"
+              label={t('review.failures.discard')}
+              shouldGrow
+              onPress={() => setFailuresToDiscard(failures)}
+            />
+            {retriable.length > 0 && (
+              <Button shouldGrow label={t('common.retry')} onPress={retryDecisions} />
+            )}
+          </ButtonRow>
+        )}
         {failures.map((failure) => (
           <Column key={failure.submission.id} gap="none">
             <Text variant="strong">{describeSubmission(failure)}</Text>

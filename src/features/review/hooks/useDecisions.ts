@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { announceOutcome, useSnackbar } from '@/components/feedback/Snackbar';
 import { useStoreWhileFocused } from '@/hooks/useStoreWhileFocused';
 
-import { isDecided, listFailures, type DecisionById, type DecisionTarget } from '../DecisionLog';
+import {
+  isDecided,
+  listFailures,
+  type Decision,
+  type DecisionById,
+  type DecisionTarget,
+} from '../DecisionLog';
 import { useDecisionLog } from './useDecisionLog';
 
 interface Decisions {
   decisions: DecisionById;
   /** Approves, or rejects with a reason. Returns false if every submission is already decided. */
   decide: (submissions: DecisionTarget[], rejectionReason: string | null) => boolean;
-  discardFailures: () => void;
+  discardFailures: (failures: Decision[]) => void;
 }
 
 export function useDecisions({ isSuccessShown = true } = {}): Decisions {
@@ -47,6 +53,6 @@ export function useDecisions({ isSuccessShown = true } = {}): Decisions {
       if (undecided.length > 0) void sendDecisions(undecided, rejectionReason);
       return undecided.length > 0;
     },
-    discardFailures: () => log.discardFailures(),
+    discardFailures: (failures) => log.discardFailures(failures),
   };
 }

@@ -13,6 +13,11 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
+/** Whether the last request ended in a 403. `query.data` may still hold a cached result. */
+export function isForbidden(query: QueryState<unknown>): boolean {
+  return Boolean(query.error) && toApiError(query.error).status === 403;
+}
+
 interface QueryPlaceholderProps {
   query: QueryState<unknown>;
   /** Shaped like the content; a list by default. */
@@ -39,8 +44,7 @@ interface QueryBoundaryProps<Data> extends QueryPlaceholderProps {
 /** Renders the body of a screen once `query` has data. Stale data survives a failed refetch. */
 export function QueryBoundary<Data>(props: QueryBoundaryProps<Data>): ReactNode {
   const { query, skeleton, children } = props;
-  const isForbidden = Boolean(query.error) && toApiError(query.error).status === 403;
-  if (query.data !== undefined && !isForbidden) return children(query.data);
+  if (query.data !== undefined && !isForbidden(query)) return children(query.data);
   return (
     <ScrollBody>
       <QueryPlaceholder query={query} skeleton={skeleton} />

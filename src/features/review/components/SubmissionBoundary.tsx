@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toApiError } from '@/api/ApiError';
 import type { SubmissionDetail } from '@/api/types';
 import { EmptyPlaceholder } from '@/components/feedback/EmptyPlaceholder';
-import { QueryBoundary, type QueryState } from '@/components/feedback/QueryBoundary';
+import { isForbidden, QueryBoundary, type QueryState } from '@/components/feedback/QueryBoundary';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useSession } from '@/providers/sessionContext';
 
@@ -15,11 +14,6 @@ interface SubmissionBoundaryProps {
   /** Set when the submission was opened from the queue. */
   cursor?: QueueCursor;
   children: (submission: SubmissionDetail) => ReactNode;
-}
-
-/** Whether the last request ended in a 403. `query.data` may still hold a cached submission. */
-export function isForbidden(query: QueryState<SubmissionDetail>): boolean {
-  return Boolean(query.error) && toApiError(query.error).status === 403;
 }
 
 /** A `QueryBoundary` that explains a consultant's 403, which follows a reassignment. */

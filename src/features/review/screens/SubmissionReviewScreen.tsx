@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDetail } from '@/api/types';
+import { isForbidden } from '@/components/feedback/QueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -10,7 +11,7 @@ import { DecisionBar } from '../components/DecisionBar';
 import { FailedDecisions } from '../components/FailedDecisions';
 import { QueueActions } from '../components/QueueActions';
 import { SubmissionBody } from '../components/SubmissionBody';
-import { isForbidden, SubmissionBoundary } from '../components/SubmissionBoundary';
+import { SubmissionBoundary } from '../components/SubmissionBoundary';
 import { useOpenSubmissionId } from '../hooks/useOpenSubmissionId';
 import { useQueueCursor, useReviewQueue, type QueueCursor } from '../hooks/useReviewQueue';
 import { useSubmissionDetail } from '../hooks/useSubmissions';
@@ -49,7 +50,8 @@ function QueuedSubmission(props: ScreenProps<'SubmissionReview'>): ReactElement 
   const [submissionId, setSubmissionId] = useOpenSubmissionId(props);
   const query = useSubmissionDetail(submissionId);
   const queue = useReviewQueue(route.params);
-  const cursor = useQueueCursor(queue, query.data, (nextId) =>
+  const current = queue.items.find(({ id }) => id === submissionId) ?? query.data;
+  const cursor = useQueueCursor(queue, current, (nextId) =>
     nextId ? setSubmissionId(nextId) : navigation.goBack(),
   );
   return (

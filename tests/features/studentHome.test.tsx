@@ -45,7 +45,14 @@ test('Home reports a withdrawn enrollment, and has no next goal', async () => {
   expect(screen.queryByText(/ended|Next goal/)).toBeNull();
 });
 
-test('Home reports an internship that was closed before its end date, and has no next goal', async () => {
+test('Home reports an enrollment that was completed before the end date', async () => {
+  const { head, student } = await createDepartment();
+  await head.api.patch(`/enrollments/${student.enrollmentId}`, { status: 'completed' });
+  await launchAppAs(student);
+  await expectText(/· completed$/);
+});
+
+test('Home reports a deactivated internship, and has no next goal', async () => {
   const { head, student, internship } = await createDepartment();
   await head.api.patch(`/internships/${internship.id}`, { active: false });
   await launchAppAs(student);

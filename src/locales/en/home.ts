@@ -6,6 +6,7 @@ export const home = {
   startsIn_one: 'starts tomorrow',
   startsIn_other: 'starts in {{count}} days',
   ended: 'ended',
+  completed: 'completed',
   closed: 'closed early',
   withdrawn: 'Your enrolment in this internship was withdrawn',
   consultant: 'Consultant: {{name}}',

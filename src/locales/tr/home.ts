@@ -6,6 +6,7 @@ export const home = {
   startsIn_one: 'yarın başlıyor',
   startsIn_other: '{{count}} gün sonra başlıyor',
   ended: 'sona erdi',
+  completed: 'tamamlandı',
   closed: 'erken kapatıldı',
   withdrawn: 'Bu stajdaki kaydınız sonlandırıldı',
   consultant: 'Danışman: {{name}}',

@@ -13,10 +13,11 @@ export function PlacementHero({ placement }: { placement: Placement }): ReactEle
   const formatter = useFormatter();
   const { internship, enrollment, goals, phase } = placement;
   const today = formatter.getToday();
+  const earlyEndKey = enrollment.status === 'completed' ? 'home.completed' : 'home.closed';
   const timing = {
     running: t('home.daysLeft', { count: countDaysBetween(today, internship.end_date) + 1 }),
     upcoming: t('home.startsIn', { count: countDaysBetween(today, internship.start_date) }),
-    ended: t(today > internship.end_date ? 'home.ended' : 'home.closed'),
+    ended: t(today > internship.end_date ? 'home.ended' : earlyEndKey),
   }[phase];
   const dates = formatter.formatDateRange(internship.start_date, internship.end_date);
   const consultant = enrollment.consultant_name

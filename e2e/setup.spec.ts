@@ -137,6 +137,24 @@ test('a copy of an internship has its form and its goal', async ({ department, o
   await expect(getScreen(head)).toContainText(/EBE-502.*Birth record.*Births/);
 });
 
+test('a copy into a term whose course exists creates no second course', async ({
+  department,
+  openApp,
+}) => {
+  const { api } = department.head;
+  await api.post('/courses', { code: 'EBE-4', title: 'Labour and birth', term: 'Autumn' });
+  await api.post(`/internships/${department.internship.id}/close`, {});
+  const head = await openApp(department.head, {
+    path: `setup/internships/${department.internship.id}`,
+  });
+  await press(head, 'Copy to new dates');
+  await typeInto(head, 'Term', 'autumn');
+  await fillInternship(head, 'EBE-502');
+  await press(head, 'Save');
+  await expectText(head, '0 students enrolled');
+  expect((await api.get<{ items: unknown[] }>('/courses')).items).toHaveLength(2);
+});
+
 test('a class rolls over to the next term with its consultant', async ({ department, openApp }) => {
   const path = `setup/internships/${department.internship.id}`;
   const head = await openApp(department.head, { path, isWide: true });

@@ -15,7 +15,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
 import { Card } from '@/components/ui/Card';
-import { joinDetails } from '@/domain/text';
+import { foldText, joinDetails } from '@/domain/text';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -60,6 +60,13 @@ function buildDefaultValues(props: InternshipFormProps, today: string): Internsh
   };
 }
 
+/** A course with several sites is typed once for each copy, and must be created only once. */
+function findCourse(courses: Course[], typed: InternshipValues['course']): Course | undefined {
+  const getKey = ({ code, term }: typeof typed): string =>
+    foldText(`${code.trim()} ${term.trim()}`);
+  return courses.find((course) => getKey(course) === getKey(typed));
+}
+
 function InternshipForm(props: InternshipFormProps): ReactElement {
   const { mode, internship, courses, onSaved } = props;
   const { t } = useTranslation();
@@ -75,7 +82,10 @@ function InternshipForm(props: InternshipFormProps): ReactElement {
   const courseId = useWatch({ control, name: 'course_id' });
 
   async function saveInternship({ course, ...values }: InternshipValues): Promise<Internship> {
-    const course_id = values.course_id || (await courseSaving.mutateAsync(course)).id;
+    const course_id =
+      values.course_id ||
+      findCourse(courses, course)?.id ||
+      (await courseSaving.mutateAsync(course)).id;
     // If the internship is refused, the next attempt must not create the course again.
     form.setValue('course_id', course_id);
     return saving.mutateAsync({

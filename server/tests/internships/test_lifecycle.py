@@ -94,6 +94,13 @@ def test_reopening_keeps_the_upload_deadline(department, clock):
     assert reopened["late_upload_until"] == department.internship["late_upload_until"]
 
 
+def test_reopening_until_the_upload_deadline_adds_a_grace_period(department, clock):
+    deadline = clock.now.date() + timedelta(days=14)
+    close_internship(department, late_upload_until=deadline.isoformat())
+    expected = deadline + timedelta(days=30)
+    assert move_end_date(department, deadline)["late_upload_until"] == expected.isoformat()
+
+
 def test_past_end_date_keeps_the_internship_closed(department, clock):
     close_internship(department)
     assert move_end_date(department, clock.now.date() - timedelta(days=1))["is_closed"] is True

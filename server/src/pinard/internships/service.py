@@ -54,13 +54,13 @@ def reopen_internship(transaction: Transaction, internship: Internship) -> None:
     record_events(transaction, "internship", [internship.id], "reopened")
 
 
-def move_upload_deadline(internship: Internship, end_date: date) -> date:
-    """Keep the length of the grace period, unless closing has stretched it by ending early."""
+def compute_upload_deadline(internship: Internship, end_date: date) -> date:
+    """Keep the length of the grace period, unless closing has extended it by ending early."""
     if not internship.is_closed:
         return end_date + (internship.late_upload_until - internship.end_date)
-    if end_date <= internship.late_upload_until:
+    if end_date <= internship.end_date:
         return internship.late_upload_until
-    return end_date + DEFAULT_GRACE_PERIOD
+    return max(internship.late_upload_until, end_date + DEFAULT_GRACE_PERIOD)
 
 
 def update_internship(
@@ -69,7 +69,7 @@ def update_internship(
     """Apply `request`. An `end_date` after today reopens a closed internship."""
     internship = transaction.get_row(Internship, internship_id, lock=True)
     end_date = request.end_date or internship.end_date
-    late_upload_until = request.late_upload_until or move_upload_deadline(internship, end_date)
+    late_upload_until = request.late_upload_until or compute_upload_deadline(internship, end_date)
     validate_dates(request.start_date or internship.start_date, end_date, late_upload_until)
     changes = request.get_changes() | {
         "late_upload_until": late_upload_until,

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Page } from '@/api/types';
@@ -80,15 +81,17 @@ test('an internship chosen while the preview loads is not used for the import', 
   await openTab('Setup');
   await press(/EBE-402/);
   await press(/Enrol from a file/);
-  const releasePreview = await new Promise<() => void>((resolve) => {
-    network.httpClient.interceptors.response.use(async (response) => {
-      if (response.config.params?.dry_run) await new Promise<void>(resolve);
-      return response;
-    });
-    void press('Choose a file');
+  let releasePreview: (() => void) | undefined;
+  network.httpClient.interceptors.response.use(async (response) => {
+    if (response.config.params?.dry_run) {
+      await new Promise<void>((resolve) => (releasePreview = resolve));
+    }
+    return response;
   });
+  await press('Choose a file');
+  await waitFor(() => expect(releasePreview).toBeDefined());
   await pickOption('Internship', 'EBE-403');
-  releasePreview();
+  releasePreview?.();
   await press('Enrol 1 student');
   await press('Done');
   await expectText('2 students enrolled');

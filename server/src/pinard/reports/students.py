@@ -38,7 +38,7 @@ CURRENT_ENROLLMENTS = """
 
 # Integer division rounds down, as `summarizeGoals` in the app does.
 SELECT_STUDENTS = """
-    WITH backlog AS MATERIALIZED (
+    WITH all_forms AS MATERIALIZED (
         SELECT student_id, count(*) AS pending_count
         FROM submissions WHERE status = 'pending' GROUP BY student_id
     )
@@ -46,7 +46,7 @@ SELECT_STUDENTS = """
         e.internship_id, i.code AS internship_code, i.site_name, i.unit, i.start_date, i.end_date,
         (SELECT full_name FROM users WHERE id = e.consultant_id) AS consultant_name,
         goals.*, forms.*, last_submitted_on,
-        coalesce(backlog.pending_count - forms.pending_count, 0) AS other_pending_count,
+        coalesce(all_forms.pending_count - forms.pending_count, 0) AS other_pending_count,
         CASE WHEN e.status = 'active' AND get_today() <= i.end_date
                 AND get_today() - last_active_on >= :inactive_day_count
             THEN get_today() - last_active_on
@@ -54,7 +54,7 @@ SELECT_STUDENTS = """
     FROM ({enrollments}) AS e
     JOIN users AS u ON u.id = e.student_id
     JOIN internships AS i ON i.id = e.internship_id
-    LEFT JOIN backlog ON backlog.student_id = e.student_id,
+    LEFT JOIN all_forms ON all_forms.student_id = e.student_id,
     LATERAL (
         SELECT count(*) AS goal_count,
             count(*) FILTER (WHERE is_met) AS met_goal_count,

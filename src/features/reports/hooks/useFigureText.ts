@@ -17,7 +17,7 @@ export function useFigureText(): { formatPercent: FormatFigure; formatHours: For
         : t('common.percent', { percent: formatter.formatNumber(value) }),
     formatHours(hours) {
       if (hours === null) return MISSING_FIGURE;
-      if (hours < 1) return t('reports.hours', { hours: '< 1' });
+      if (hours < 1) return t('reports.underOneHour');
       return hours < MAX_HOURS_SHOWN
         ? t('reports.hours', { hours: formatter.formatNumber(hours) })
         : t('common.days', { count: Math.round(hours / 24) });

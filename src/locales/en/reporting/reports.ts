@@ -33,6 +33,7 @@ export const reports = {
   studentCount_one: '{{count}} student',
   studentCount_other: '{{count}} students',
   hours: '{{hours}} h',
+  underOneHour: '< 1 h',
   noReviews: 'No forms were reviewed in this period.',
   noInternships: 'No internships set up',
   noInternshipsMessage: 'Add an internship in Setup, and its figures will appear here.',

@@ -34,6 +34,7 @@ export const reports = {
   studentCount_one: '{{count}} öğrenci',
   studentCount_other: '{{count}} öğrenci',
   hours: '{{hours}} sa',
+  underOneHour: '< 1 sa',
   noReviews: 'Bu tarihlerde değerlendirilen form yok.',
   noInternships: 'Tanımlı staj yok',
   noInternshipsMessage: 'Bir staj eklediğinizde sayıları burada görünür.',
